@@ -1,0 +1,18 @@
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+export const EARTH_RADIUS_KM = 6371;
+
+export const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
+
+/** Along the Earth's surface, by the haversine formula. */
+export function distanceKm(from: Point, to: Point): number {
+  const haversine =
+    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
