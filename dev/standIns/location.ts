@@ -1,0 +1,34 @@
+import type { Point } from '../../core/geo';
+import type { LocationService } from '../../src/services/location';
+import type { Permission } from '../../src/services/permission';
+import { createCell, type Cell } from './signals';
+
+export const CENTRE_OF_LISBOA: Point = { lat: 38.7139, lng: -9.1394 };
+
+export interface StandInLocation {
+  service: LocationService;
+  /** What asking comes to. Anything but `granted` is a denial. */
+  permission: Cell<Permission>;
+  /** Null while the phone's location is switched off. */
+  position: Cell<Point | null>;
+}
+
+export function createLocation(): StandInLocation {
+  const permission = createCell<Permission>('granted');
+  const position = createCell<Point | null>(CENTRE_OF_LISBOA);
+  return {
+    permission,
+    position,
+    service: {
+      locate() {
+        if (permission.get() !== 'granted') {
+          return Promise.resolve({ outcome: 'denied' });
+        }
+        const point = position.get();
+        return Promise.resolve(
+          point ? { outcome: 'found', point } : { outcome: 'unavailable' },
+        );
+      },
+    },
+  };
+}
