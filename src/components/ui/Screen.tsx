@@ -1,0 +1,114 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import {
+  useContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, space } from '../../theme';
+import { ScreenHeader } from './ScreenHeader';
+import { useRefreshControl } from './useRefreshControl';
+
+/** The body's gutter and rhythm, also for a list's `contentContainerStyle`. */
+export const screenContent: ViewStyle = {
+  flexGrow: 1,
+  gap: space.md,
+  paddingHorizontal: space.lg,
+  paddingTop: space.xs,
+  paddingBottom: space.lg,
+};
+
+interface Props {
+  title?: string;
+  /** At the header's far end. */
+  actions?: ReactNode;
+  /** Stays in view below the body and above the keyboard. */
+  footer?: ReactNode;
+  /** False leaves a bare body, for a list that scrolls by itself. */
+  scroll?: boolean;
+  onRefresh?: () => unknown;
+  refreshing?: boolean;
+  onBack?: () => void;
+}
+
+export function Screen({
+  title,
+  actions,
+  footer,
+  scroll = true,
+  onRefresh,
+  refreshing = false,
+  onBack,
+  children,
+}: PropsWithChildren<Props>): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh, refreshing);
+  const inTab = useContext(BottomTabBarHeightContext) !== undefined;
+  // A tab bar keeps clear of the home bar itself.
+  const bottom = inTab ? 0 : insets.bottom;
+
+  return (
+    // Edge to edge, Android no longer resizes the window, so both phones pad.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={styles.page}
+    >
+      <View
+        style={[
+          styles.fill,
+          {
+            paddingTop: insets.top,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+            paddingBottom: bottom,
+          },
+        ]}
+      >
+        {title !== undefined && (
+          <ScreenHeader
+            title={title}
+            large={inTab}
+            actions={actions}
+            onBack={onBack}
+          />
+        )}
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[
+              screenContent,
+              !!footer && styles.aboveFooter,
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {!!footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  aboveFooter: { paddingBottom: space.xs },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
+}));
