@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { REFUSAL_NAMES, refusal, type Refusal } from '../../core/refusals';
+
+/** No reply, none in time, or one that isn't Keygreet's verdict (a 5xx, a proxy's page). */
+export const NO_CONNECTION = { error: 'no_connection' } as const;
+
+export type Failure = Refusal | typeof NO_CONNECTION;
+
+const refusalSchema = z.object({
+  error: z.enum(REFUSAL_NAMES),
+  reason: z.string(),
+});
+
+const abortSchema = z.object({ name: z.literal('AbortError') });
+
+/** Reads whatever a call rejected with. */
+export function toFailure(caught: unknown): Failure {
+  // Only the end of a session aborts a call that someone still waits for.
+  if (abortSchema.safeParse(caught).success) return refusal('unauthenticated');
+  return refusalSchema.safeParse(caught).data ?? NO_CONNECTION;
+}
+
+export function isNoConnection(caught: unknown): boolean {
+  return caught !== undefined && toFailure(caught) === NO_CONNECTION;
+}
+
+/** The two parts of an `invalid` refusal, whose reason reads "field: Sentence". */
+export function fieldProblemOf({
+  error,
+  reason,
+}: Refusal): { field: string; problem: string } | null {
+  const [, field, problem] = /^(\S+): (.+)$/.exec(reason) ?? [];
+  return error === 'invalid' && field && problem ? { field, problem } : null;
+}
