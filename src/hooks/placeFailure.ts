@@ -1,0 +1,27 @@
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import type { RefusalName } from '../../core/refusals';
+import { fieldProblemOf, toFailure } from '../store/failure';
+
+/**
+ * Shows a refusal beside the field that it is about, and says whether it found
+ * one. An `invalid` refusal names its own field; `fields` names it for others.
+ */
+export function placeFailure<Values extends FieldValues>(
+  caught: unknown,
+  form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
+  fields: Partial<Record<RefusalName, Path<NoInfer<Values>>>> = {},
+): boolean {
+  const failure = toFailure(caught);
+  if (failure.error === 'no_connection') return false;
+
+  const named = fieldProblemOf(failure);
+  const field = fields[failure.error] ?? named?.field;
+  if (!field || !(field in form.getValues())) return false;
+
+  form.setError(
+    field as Path<Values>,
+    { type: failure.error, message: named?.problem ?? failure.reason },
+    { shouldFocus: true },
+  );
+  return true;
+}
