@@ -83,3 +83,12 @@ export function refuse(error: RefusalName, reason?: string): never {
 export function enforce(outcome: Refusal | null): void {
   if (outcome) throw new Refused(outcome);
 }
+
+export function rateLimited(waitMs: number): Refused {
+  const seconds = Math.max(1, Math.ceil(waitMs / 1000));
+  const wait = seconds > 60 ? `${Math.ceil(seconds / 60)} minutes` : 'a minute';
+  return new Refused(
+    refusal('rate_limited', `Too many attempts. Try again in ${wait}`),
+    seconds,
+  );
+}

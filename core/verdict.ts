@@ -68,11 +68,12 @@ export function judge(
   return 'ok';
 }
 
-export type FailedAttempt = 'code_unknown' | 'fob_mismatch';
+/** No others count: a visitor with the right code and the right fob is not guessing. */
+export const FAILED_ATTEMPTS = ['code_unknown', 'fob_mismatch'] as const;
+export type FailedAttempt = (typeof FAILED_ATTEMPTS)[number];
 
-/** A visitor with the right code and the right fob is not guessing. */
-export function isFailedAttempt(verdict: Verdict): verdict is FailedAttempt {
-  return verdict === 'code_unknown' || verdict === 'fob_mismatch';
+export function isFailedAttempt(outcome: string): outcome is FailedAttempt {
+  return FAILED_ATTEMPTS.some((failure) => failure === outcome);
 }
 
 /**

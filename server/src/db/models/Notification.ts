@@ -1,0 +1,38 @@
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type Sequelize,
+} from 'sequelize';
+import type { NoticeEvent } from '../../../../core/api/notifications';
+import { randomId } from './columns';
+
+export class Notification extends Model<
+  InferAttributes<Notification>,
+  InferCreationAttributes<Notification>
+> {
+  declare id: CreationOptional<string>;
+  declare ownerId: string;
+  declare keyId: string;
+  declare event: NoticeEvent;
+  declare title: string;
+  declare body: string;
+  declare at: Date;
+}
+
+export function initNotification(sequelize: Sequelize): void {
+  Notification.init(
+    {
+      id: randomId(),
+      ownerId: DataTypes.UUID,
+      keyId: DataTypes.UUID,
+      event: DataTypes.TEXT,
+      title: DataTypes.TEXT,
+      body: DataTypes.TEXT,
+      at: DataTypes.DATE,
+    },
+    { sequelize, tableName: 'notifications' },
+  );
+}
