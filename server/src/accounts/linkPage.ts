@@ -1,0 +1,38 @@
+import { Router } from 'express';
+import { appLinkFor, LINK_MINUTES } from '../../../core/signIn';
+import { letterAsHtml } from '../mail/letter';
+
+const PAGE = letterAsHtml(
+  {
+    title: 'Continue in Keygreet',
+    paragraphs: [
+      'The app should open by itself. If it doesn’t, open this link on the phone that has Keygreet.',
+    ],
+    action: { label: 'Open Keygreet', url: appLinkFor('') },
+    footnote: `A sign-in link works once, and for ${LINK_MINUTES} minutes.`,
+  },
+  'link.js',
+);
+
+const SCRIPT = /* js */ `
+  const button = document.getElementById('action');
+  const token = new URLSearchParams(location.hash.slice(1)).get('token');
+  if (token) {
+    button.href += encodeURIComponent(token);
+    button.click();
+  } else {
+    button.previousElementSibling.textContent =
+      'This link is incomplete. Ask for a new one in the app.';
+    button.remove();
+  }
+`;
+
+/**
+ * Where a mailed link lands. Its token is in the fragment, so it never reaches
+ * a server's log, and a mail scanner that opens the page spends nothing.
+ */
+export const linkPage = Router()
+  .get('/auth/link', (_request, response) => response.send(PAGE))
+  .get('/auth/link.js', (_request, response) =>
+    response.type('js').send(SCRIPT),
+  );

@@ -1,0 +1,75 @@
+import { QueryTypes, type Sequelize, type Transaction } from 'sequelize';
+import type { Attempt } from './attempt';
+import type { Scene, Shown } from './scene';
+
+/*
+ * Rows are locked in the order of the OF list, which is the lock order. After
+ * a wait only locked rows are read afresh, so the verdict rests on nothing
+ * else; and the outer query reads the clock once the locks are held.
+ */
+const LOCK_AND_READ = /* sql */ `
+  SELECT *, clock_timestamp() AS now FROM (
+    SELECT
+      code.id                        AS "code.id",
+      code.type                      AS "code.type",
+      code.status                    AS "code.status",
+      code.valid_from                AS "code.validFrom",
+      code.expires_at                AS "code.expiresAt",
+      code.allow_return              AS "code.allowReturn",
+      code.recipient_nickname        AS "code.recipientNickname",
+      key.id                         AS "key.id",
+      key.owner_id                   AS "key.ownerId",
+      key.label                      AS "key.label",
+      key.fob_code                   AS "key.fobCode",
+      key.due_back_at                AS "key.dueBackAt",
+      key.home_partner_id            AS "key.homePartnerId",
+      key.current_partner_id         AS "key.currentPartnerId",
+      key.last_partner_id            AS "key.lastPartnerId",
+      subscription.plan              AS "subscription.plan",
+      subscription.status            AS "subscription.status",
+      subscription.period_anchor     AS "subscription.periodAnchor",
+      subscription.period_start      AS "subscription.periodStart",
+      subscription.period_end        AS "subscription.periodEnd",
+      subscription.transactions_used AS "subscription.transactionsUsed",
+      subscription.payment_ref       AS "subscription.paymentRef",
+      partner.id                     AS "partner.id",
+      partner.name                   AS "partner.name",
+      partner.active                 AS "partner.active",
+      partner.capacity               AS "partner.capacity",
+      partner.held                   AS "partner.held",
+      staff.counter_paused_until     AS "pausedUntil",
+      (SELECT notify FROM users WHERE id = key.owner_id)
+    FROM access_codes code
+    JOIN keys key ON key.id = code.key_id
+    JOIN subscriptions subscription ON subscription.owner_id = key.owner_id
+    JOIN partners partner ON partner.id = $partnerId
+    JOIN users staff ON staff.id = $userId AND staff.partner_id = $partnerId
+    WHERE code.code_hash = ANY ($codeHashes)
+    FOR NO KEY UPDATE OF subscription, key, code, partner, staff
+  ) locked`;
+
+interface Row extends Shown, Pick<Scene['visit'], 'partner' | 'now'> {
+  pausedUntil: Date | null;
+}
+
+/** The counter's usual case, in one round trip. Null if no code matches. */
+export async function lockByCode(
+  db: Sequelize,
+  { staff: { userId, partnerId }, fobCode, codeHashes }: Attempt,
+  transaction: Transaction,
+): Promise<Scene | null> {
+  const [row] = await db.query<Row>(LOCK_AND_READ, {
+    bind: { userId, partnerId, codeHashes },
+    type: QueryTypes.SELECT,
+    nest: true,
+    transaction,
+  });
+  if (!row) return null;
+  const { partner, now, pausedUntil, ...shown } = row;
+  return {
+    shown,
+    scannedKey: null,
+    visit: { scannedFob: fobCode, partner, now },
+    pausedUntil,
+  };
+}

@@ -1,0 +1,31 @@
+import type { NotifySwitches } from '../../../core/api/notifications';
+import type { SubscriptionState } from '../../../core/subscription';
+import type { JudgedCode, JudgedKey, Visit } from '../../../core/verdict';
+import type { AccessCode, Key } from '../db/models';
+
+/** The code that the visitor's characters match, and what hangs on it. */
+export interface Shown {
+  code: JudgedCode &
+    Pick<AccessCode, 'id' | 'allowReturn' | 'recipientNickname'>;
+  key: JudgedKey &
+    Pick<
+      Key,
+      | 'id'
+      | 'ownerId'
+      | 'label'
+      | 'dueBackAt'
+      | 'homePartnerId'
+      | 'lastPartnerId'
+    >;
+  subscription: SubscriptionState;
+  notify: NotifySwitches;
+}
+
+/** All that a verdict and its consequences depend on, read under lock. */
+export interface Scene {
+  shown: Shown | null;
+  /** For an unknown code: the key on the scanned fob, if there is one. */
+  scannedKey: Key | null;
+  visit: Visit & { partner: { name: string } };
+  pausedUntil: Date | null;
+}

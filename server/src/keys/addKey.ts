@@ -1,0 +1,33 @@
+import type { Input } from '../../../core/api/routes';
+import { linkRefusal } from '../../../core/keys';
+import { newKeyRefusal } from '../../../core/plans';
+import { enforce } from '../../../core/refusals';
+import { ROW_LOCK, type OwnerLock } from '../db/locks';
+import { Fob, Key } from '../db/models';
+import { currentPlan } from '../plans/usage';
+
+export async function addKey(
+  lock: OwnerLock,
+  { label, fobCode }: Input<'addKey'>,
+): Promise<Key> {
+  const { ownerId, now, transaction } = lock;
+
+  // The fob comes first: nobody should buy a plan for a fob that won't link.
+  const fob = await Fob.findByPk(fobCode, { lock: ROW_LOCK, transaction });
+  enforce(linkRefusal(fob?.status));
+  enforce(newKeyRefusal(await currentPlan(lock)));
+
+  const key = await Key.create(
+    {
+      ownerId,
+      label,
+      fobCode,
+      state: 'with_owner',
+      stateSince: now,
+      createdAt: now,
+    },
+    { transaction },
+  );
+  await fob?.update({ status: 'linked', keyId: key.id }, { transaction });
+  return key;
+}

@@ -1,0 +1,44 @@
+import { Op } from 'sequelize';
+import { refuse } from '../../../core/refusals';
+import type { OwnerScope } from '../db/locks';
+import { Key } from '../db/models';
+
+type Owner = Pick<OwnerScope, 'ownerId' | 'transaction'>;
+
+const PARTNERS = ['homePartner', 'currentPartner'];
+const OLDEST_FIRST = ['createdAt', 'id'];
+const LIVE = { [Op.ne]: 'archived' };
+
+/** With its partners. Someone else's key is as missing as one that never was. */
+export async function findKey(
+  { ownerId, transaction }: Owner,
+  id: string,
+): Promise<Key> {
+  const key = await Key.findOne({
+    where: { id, ownerId },
+    include: PARTNERS,
+    transaction,
+  });
+  return key ?? refuse('not_found');
+}
+
+/** With their partners, oldest first. */
+export function findKeys(
+  ownerId: string,
+  { archived }: { archived: boolean },
+): Promise<Key[]> {
+  return Key.findAll({
+    where: { ownerId, state: archived ? 'archived' : LIVE },
+    include: PARTNERS,
+    order: OLDEST_FIRST,
+  });
+}
+
+/** The keys that count towards the plan, oldest first. The first is the free key. */
+export function liveKeys({ ownerId, transaction }: Owner): Promise<Key[]> {
+  return Key.findAll({
+    where: { ownerId, state: LIVE },
+    order: OLDEST_FIRST,
+    transaction,
+  });
+}
