@@ -1,0 +1,34 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Context } from './context';
+
+/** Background work. Every process runs every job, so each must be safe that way. */
+export interface Job {
+  name: string;
+  /** The rest between the end of one run and the start of the next. */
+  pauseMs: number;
+  /** Long work should end early once `stopping` is aborted. */
+  run: (context: Context, stopping: AbortSignal) => Promise<unknown>;
+}
+
+/** Repeats each job until the returned function is called; that waits for them. */
+export function startJobs(context: Context, jobs: Job[]): () => Promise<void> {
+  const stopping = new AbortController();
+  const loops = jobs.map((job) => repeat(job, context, stopping.signal));
+  return async () => {
+    stopping.abort();
+    await Promise.allSettled(loops);
+  };
+}
+
+async function repeat(
+  job: Job,
+  context: Context,
+  signal: AbortSignal,
+): Promise<void> {
+  while (!signal.aborted) {
+    await job.run(context, signal).catch((err: unknown) => {
+      context.log.warn({ err, job: job.name }, 'job failed');
+    });
+    await sleep(job.pauseMs, undefined, { signal });
+  }
+}

@@ -1,0 +1,76 @@
+import { randomInt } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { resendLinks } from './accounts/links';
+import { createApp } from './app';
+import { checkSecrets } from './codes/checkSecrets';
+import { expireCodes } from './codes/expire';
+import { createHasher } from './codes/hasher';
+import type { Context } from './context';
+import { openDatabase, WHILE_SERVING } from './db/connect';
+import { migrate } from './db/migrate';
+import { sweep } from './db/sweep';
+import { startJobs, type Job } from './jobs';
+import { createMailer } from './mail/mailer';
+
+const JOBS: Job[] = [
+  {
+    name: 'expire codes',
+    pauseMs: 15_000,
+    run: ({ db }, stopping) => expireCodes(db, stopping),
+  },
+  { name: 'resend links', pauseMs: 5_000, run: resendLinks },
+  { name: 'sweep', pauseMs: 3_600_000, run: sweep },
+];
+
+/** What an entry point hands in. */
+export type ServerParts = Pick<Context, 'settings' | 'log' | 'receipts'>;
+
+export interface RunningServer {
+  port: number;
+  context: Context;
+  /** Lets the calls and jobs under way finish, then closes the database. */
+  stop: () => Promise<void>;
+}
+
+/** Migrates, checks that it can honour every live code, and serves. */
+export async function startServer(parts: ServerParts): Promise<RunningServer> {
+  const { settings, log } = parts;
+  const migrations = await migrate(settings.DATABASE_URL);
+  if (migrations.length > 0) log.info({ migrations }, 'migrated');
+
+  const context: Context = {
+    ...parts,
+    db: openDatabase(settings.DATABASE_URL, WHILE_SERVING),
+    hasher: createHasher(settings.CODE_SECRET),
+    mailer: createMailer(settings),
+    randomInt: (below) => randomInt(below),
+  };
+  const server = createServer(createApp(context));
+  try {
+    await checkSecrets(context);
+    await once(server.listen(settings.PORT, settings.HOST), 'listening');
+  } catch (error) {
+    await context.db.close();
+    throw error;
+  }
+
+  const stopJobs = startJobs(context, JOBS);
+  const { port } = server.address() as AddressInfo;
+  log.info({ host: settings.HOST, port }, 'listening');
+
+  return {
+    port,
+    context,
+    stop: async () => {
+      // Each kept-alive connection closes after the call that it is serving.
+      server.keepAliveTimeout = 1;
+      server.prependListener('request', (_request, response) =>
+        response.setHeader('Connection', 'close'),
+      );
+      await Promise.all([once(server.close(), 'close'), stopJobs()]);
+      await context.db.close();
+    },
+  };
+}
