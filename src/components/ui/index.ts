@@ -16,6 +16,7 @@ export { IconDisc } from './IconDisc';
 export { ListCard, ListCardItem } from './ListCard';
 export { Note } from './Note';
 export { Mark, ShopIllustration } from './Pictures';
+export { nextOnReturn, submitOnReturn } from './returnKey';
 export { DetailRow, Row } from './Row';
 export { Screen, screenContent } from './Screen';
 export { SectionTitle } from './SectionTitle';

@@ -1,3 +1,9 @@
 export { default as common } from './common.json';
+export { default as device } from './device.json';
 export { default as fobs } from './fobs.json';
 export { default as shell } from './shell.json';
+export { default as becomePartner } from './becomePartner.json';
+export { default as counter } from './counter.json';
+export { default as heldHere } from './heldHere.json';
+export { default as signIn } from './signIn.json';
+export { default as account } from './account.json';

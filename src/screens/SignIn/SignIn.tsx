@@ -1,0 +1,107 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { linkRequestSchema, signInSchema } from '../../../core/api/accounts';
+import { EmailField } from '../../components/signIn/EmailField';
+import {
+  Button,
+  FormField,
+  nextOnReturn,
+  Screen,
+  submitOnReturn,
+} from '../../components/ui';
+import { placeFailure } from '../../hooks/placeFailure';
+import { useSendLink } from '../../hooks/useSendLink';
+import { useShowFailure } from '../../hooks/useShowFailure';
+import type { ScreenProps } from '../../lib/screenParams';
+import { useSignInMutation } from '../../store/api/accounts';
+import { space } from '../../theme';
+import { Welcome } from './Welcome';
+
+export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation('signIn');
+  const [signIn, { isLoading }] = useSignInMutation();
+  const showFailure = useShowFailure();
+  const { sendLink, sending } = useSendLink((email) =>
+    navigation.navigate('CheckMail', { email }),
+  );
+  const form = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: '', password: '' },
+  });
+
+  const submit = form.handleSubmit(async (credentials) => {
+    if (isLoading) return;
+    const { error } = await signIn(credentials);
+    if (error && !placeFailure(error, form, { bad_credentials: 'password' })) {
+      showFailure(error);
+    }
+  });
+
+  async function signInByLink(): Promise<void> {
+    const typed = { email: form.getValues('email') };
+    const request = linkRequestSchema.safeParse(typed);
+    if (request.success) await sendLink(request.data.email);
+    else navigation.navigate('RequestLink', typed);
+  }
+
+  return (
+    <Screen>
+      <View style={styles.form}>
+        <Welcome />
+        <EmailField
+          control={form.control}
+          name="email"
+          textContentType="username"
+          {...nextOnReturn(() => form.setFocus('password'))}
+        />
+        <FormField
+          password
+          control={form.control}
+          name="password"
+          icon={Lock}
+          label={t('password')}
+          autoComplete="current-password"
+          {...submitOnReturn(submit)}
+        />
+        <View style={styles.buttons}>
+          <Button label={t('submit')} busy={isLoading} onPress={submit} />
+          <Button
+            variant="outline"
+            label={t('byLink')}
+            busy={sending}
+            onPress={signInByLink}
+          />
+        </View>
+      </View>
+      <View style={styles.links}>
+        <Button
+          variant="text"
+          label={t('signUp.title')}
+          onPress={() => navigation.navigate('SignUp')}
+          style={styles.link}
+        />
+        <Button
+          variant="text"
+          label={t('becomePartner')}
+          onPress={() => navigation.navigate('BecomePartner')}
+          style={styles.link}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.sm },
+  buttons: { gap: space.md, marginTop: space.xs },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  link: { paddingHorizontal: space.sm },
+});

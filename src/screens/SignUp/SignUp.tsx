@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Lock from 'lucide-react-native/icons/lock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { PASSWORD_MIN, signUpSchema } from '../../../core/api/accounts';
+import { DiscardDialog } from '../../components/shell/DiscardDialog';
+import { EmailField } from '../../components/signIn/EmailField';
+import {
+  Button,
+  FormField,
+  nextOnReturn,
+  Note,
+  Screen,
+  submitOnReturn,
+  Text,
+} from '../../components/ui';
+import { placeFailure } from '../../hooks/placeFailure';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useShowFailure } from '../../hooks/useShowFailure';
+import { useSignUpMutation } from '../../store/api/accounts';
+
+export function SignUp(): ReactElement {
+  const { t } = useTranslation('signIn');
+  const [signUp, { isLoading }] = useSignUpMutation();
+  const showFailure = useShowFailure();
+  const form = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const guard = useLeaveGuard(form.formState.isDirty);
+
+  const submit = form.handleSubmit(async (credentials) => {
+    if (isLoading) return;
+    const { error } = await signUp(credentials);
+    if (error && !placeFailure(error, form, { email_taken: 'email' })) {
+      showFailure(error);
+    }
+  });
+
+  return (
+    <Screen
+      title={t('signUp.title')}
+      footer={
+        <Button label={t('signUp.submit')} busy={isLoading} onPress={submit} />
+      }
+    >
+      <Text tone="secondary">{t('signUp.pitch')}</Text>
+      <EmailField
+        control={form.control}
+        name="email"
+        textContentType="username"
+        {...nextOnReturn(() => form.setFocus('password'))}
+      />
+      <FormField
+        password
+        control={form.control}
+        name="password"
+        icon={Lock}
+        label={t('password')}
+        hint={t('signUp.passwordHint', { min: PASSWORD_MIN })}
+        autoComplete="new-password"
+        {...submitOnReturn(submit)}
+      />
+      <Note icon={ShieldCheck}>{t('signUp.privacy')}</Note>
+      <DiscardDialog guard={guard} />
+    </Screen>
+  );
+}
