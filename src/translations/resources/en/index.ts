@@ -7,3 +7,4 @@ export { default as counter } from './counter.json';
 export { default as heldHere } from './heldHere.json';
 export { default as signIn } from './signIn.json';
 export { default as account } from './account.json';
+export { default as movements } from './movements.json';
