@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../lib/toast';
 import { useRequestLinkMutation } from '../store/api/accounts';
@@ -5,27 +6,23 @@ import { toFailure } from '../store/failure';
 import { useFailureText } from './useFailureText';
 
 interface MailLink {
-  send: (email: string) => void;
+  send: (email: string) => Promise<void>;
   sending: boolean;
   sent: boolean;
 }
 
-/** Mails a link to someone who is signed in already, and says how that went. */
+/** Mails a sign-in link, and says in a toast how that went. */
 export function useMailLink(): MailLink {
   const { t } = useTranslation('shell');
   const textOf = useFailureText();
-  const [requestLink, { isLoading, isSuccess }] = useRequestLinkMutation();
+  const [requestLink, { isLoading: sending }] = useRequestLinkMutation();
+  const [sent, setSent] = useState(false);
 
-  return {
-    sending: isLoading,
-    sent: isSuccess,
-    send(email) {
-      requestLink({ email })
-        .unwrap()
-        .then(
-          () => toast.success(t('link.sent', { email })),
-          (caught) => toast.error(textOf(toFailure(caught))),
-        );
-    },
-  };
+  async function send(email: string): Promise<void> {
+    const { error } = await requestLink({ email });
+    if (error) return toast.error(textOf(toFailure(error)));
+    setSent(true);
+    toast.success(t('link.sent', { email }));
+  }
+  return { send, sending, sent };
 }

@@ -53,12 +53,18 @@ export function useSaved<Data>(
   };
 }
 
+interface QueryWithData extends Query {
+  currentData?: unknown;
+  fulfilledTimeStamp?: number;
+}
+
 /** For what isn't saved for offline use. */
-export function useRemote<Data>(
-  query: Query & { currentData?: Data; fulfilledTimeStamp?: number },
-): Remote<Data> {
+export function useRemote<Result extends QueryWithData>(
+  query: Result,
+): Remote<NonNullable<Result['currentData']>> {
+  const data: Result['currentData'] = query.currentData;
   return useSaved(
-    { data: query.currentData, updatedAt: query.fulfilledTimeStamp },
+    data ? { data, updatedAt: query.fulfilledTimeStamp } : undefined,
     query,
   );
 }

@@ -25,10 +25,10 @@ export function isNoConnection(caught: unknown): boolean {
 }
 
 /** The two parts of an `invalid` refusal, whose reason reads "field: Sentence". */
-export function fieldProblemOf({
-  error,
-  reason,
-}: Refusal): { field: string; problem: string } | null {
-  const [, field, problem] = /^(\S+): (.+)$/.exec(reason) ?? [];
-  return error === 'invalid' && field && problem ? { field, problem } : null;
+export function fieldProblemOf(
+  failure: Failure,
+): { field: string; problem: string } | null {
+  if (failure.error !== 'invalid') return null;
+  const [, field, problem] = /^(\S+): (.+)$/.exec(failure.reason) ?? [];
+  return field && problem ? { field, problem } : null;
 }

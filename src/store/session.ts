@@ -11,8 +11,6 @@ export interface SessionState {
   generation: number;
   /** Counts what is known to have changed on the server, so that a reply can tell that it is stale. */
   revision: number;
-  /** A call that ends the token on purpose is under way, and has the last word. */
-  retiringToken: boolean;
   endedByServer: boolean;
 }
 
@@ -22,7 +20,6 @@ const initialState: SessionState = {
   linkedAt: null,
   generation: 0,
   revision: 0,
-  retiringToken: false,
   endedByServer: false,
 };
 
@@ -52,11 +49,7 @@ export const sessionSlice = createSlice({
     serverChanged(session) {
       session.revision += 1;
     },
-    tokenRetiring(session, { payload }: PayloadAction<boolean>) {
-      session.retiringToken = payload;
-    },
   },
 });
 
-export const { signedIn, signedOut, serverChanged, tokenRetiring } =
-  sessionSlice.actions;
+export const { signedIn, signedOut, serverChanged } = sessionSlice.actions;

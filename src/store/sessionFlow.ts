@@ -39,14 +39,17 @@ export const signOut = (): AppThunk => (dispatch, getState) => {
   if (token) dispatch(endOnServer(token));
 };
 
-/** Takes up the session that a link gave, in place of any other account's. */
+/** Takes up the session that a link gave, and ends the one that the phone had. */
 export const signInByLink =
   (offered: SignedIn): AppThunk =>
   (dispatch, getState) => {
-    const { user } = getState().saved;
-    if (user && user.id !== offered.user.id) dispatch(signOut());
+    const { saved, session } = getState();
+    if (saved.user && saved.user.id !== offered.user.id) {
+      dispatch(signedOut({ by: 'phone' }));
+    }
     dispatch(signedIn({ ...offered, linkedAt: Date.now() }));
     dispatch(refreshAll());
+    if (session.token) dispatch(endOnServer(session.token));
   };
 
 /** Keeps the keychain, the fetched data and the tray in step with the session. */

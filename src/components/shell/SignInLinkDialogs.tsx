@@ -39,7 +39,7 @@ export function SignInLinkDialogs({ user, onOpen }: Props): ReactNode {
           onCancel={dismiss}
           onConfirm={() => {
             dismiss();
-            if (user) mailLink.send(user.email);
+            if (user) void mailLink.send(user.email);
             else onOpen('RequestLink');
           }}
         />

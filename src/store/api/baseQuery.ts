@@ -1,21 +1,33 @@
-import type { BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import type { RouteName } from '../../../core/api/routes';
+import {
+  QueryStatus,
+  type BaseQueryFn,
+  type EndpointDefinitions,
+  type RootState,
+} from '@reduxjs/toolkit/query/react';
 import { refusal } from '../../../core/refusals';
 import type { Call, Client } from '../client';
 import { isNoConnection, type Failure } from '../failure';
-import {
-  serverChanged,
-  signedOut,
-  tokenRetiring,
-  type SessionState,
-} from '../session';
+import { serverChanged, signedOut, type SessionState } from '../session';
 
-/** Other calls may hear `unauthenticated` before these get their own reply. */
-const RETIRES_TOKEN: RouteName[] = ['redeemLink', 'deleteAccount'];
+type State = RootState<EndpointDefinitions, string, 'api'> & {
+  session: SessionState;
+};
+
+/** Other calls may hear of a deletion before it gets its own reply, which has the last word. */
+function awaitsDeletion({ api }: State, call: Call): boolean {
+  return (
+    call.route !== 'deleteAccount' &&
+    Object.values(api.mutations).some(
+      (mutation) =>
+        mutation?.endpointName === 'deleteAccount' &&
+        mutation.status === QueryStatus.pending,
+    )
+  );
+}
 
 /**
  * Guarantees that no reply reaches the store after its account has signed out,
- * or after something that it can't have seen was saved.
+ * or after a change that it can't have seen: that question is asked again.
  */
 export const baseQuery: BaseQueryFn<Call, unknown, Failure> = async (
   call,
@@ -24,32 +36,26 @@ export const baseQuery: BaseQueryFn<Call, unknown, Failure> = async (
 ) => {
   const { dispatch, getState, signal, type } = context;
   const { client } = context.extra as { client: Client };
-  const session = () => (getState() as { session: SessionState }).session;
-  const retires = RETIRES_TOKEN.includes(call.route);
 
-  const before = session();
-  if (retires) dispatch(tokenRetiring(true));
+  const asked = (getState() as State).session;
   const outcome = await client(call, signal);
-  if (session().generation !== before.generation) {
+  const state = getState() as State;
+  const { generation, revision, token } = state.session;
+
+  if (generation !== asked.generation) {
     return { error: refusal('unauthenticated') };
   }
-  if (retires) dispatch(tokenRetiring(false));
-  const after = session();
-
-  if (type === 'mutation') dispatch(serverChanged());
-  else if (
-    after.revision !== before.revision &&
-    !isNoConnection(outcome.error)
-  ) {
+  if (type === 'mutation') {
+    dispatch(serverChanged());
+  } else if (revision !== asked.revision && !isNoConnection(outcome.error)) {
     return baseQuery(call, context, options);
   }
 
-  if (
+  const tokenRefused =
     outcome.error?.error === 'unauthenticated' &&
-    after.token !== null &&
-    after.token === before.token &&
-    !after.retiringToken
-  ) {
+    token !== null &&
+    token === asked.token;
+  if (tokenRefused && !awaitsDeletion(state, call)) {
     dispatch(signedOut({ by: 'server' }));
   }
   return outcome;

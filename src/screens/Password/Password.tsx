@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Lock from 'lucide-react-native/icons/lock';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { PASSWORD_MIN, passwordChangeSchema } from '../../../core/api/accounts';
+import { IdentityCheck } from '../../components/account/IdentityCheck';
+import { DiscardDialog } from '../../components/shell/DiscardDialog';
+import { Button, FormField, Note, Screen } from '../../components/ui';
+import { placeFailure } from '../../hooks/placeFailure';
+import { useIdentityProof } from '../../hooks/useIdentityProof';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useShowFailure } from '../../hooks/useShowFailure';
+import { useUser } from '../../hooks/useUser';
+import type { ScreenProps } from '../../lib/screenParams';
+import { toast } from '../../lib/toast';
+import { useChangePasswordMutation } from '../../store/api/accounts';
+
+export function Password({
+  navigation,
+}: ScreenProps<'Password'>): ReactElement {
+  const { t } = useTranslation('account', { keyPrefix: 'password' });
+  const { hasPassword } = useUser();
+  const proof = useIdentityProof();
+  const showFailure = useShowFailure();
+  const [changePassword, { isLoading }] = useChangePasswordMutation();
+
+  const form = useForm({
+    resolver: zodResolver(
+      passwordChangeSchema.extend({ currentPassword: proof.currentPassword }),
+    ),
+    defaultValues: { currentPassword: '', password: '' },
+  });
+  const guard = useLeaveGuard(form.formState.isDirty);
+
+  const save = form.handleSubmit(async (values) => {
+    const { error } = await changePassword(values);
+    if (error) {
+      proof.heed(error);
+      if (!placeFailure(error, form)) showFailure(error);
+      return;
+    }
+    toast.success(t('saved'));
+    guard.release();
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={t(hasPassword ? 'change' : 'set')}
+      footer={
+        <Button
+          label={t('save')}
+          busy={isLoading}
+          disabled={proof.needs === 'link'}
+          onPress={save}
+        />
+      }
+    >
+      <IdentityCheck
+        needs={proof.needs}
+        control={form.control}
+        name="currentPassword"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormField
+        password
+        control={form.control}
+        name="password"
+        label={t('new')}
+        hint={t('hint', { min: PASSWORD_MIN })}
+        icon={Lock}
+        autoComplete="new-password"
+        returnKeyType="done"
+        onSubmitEditing={isLoading ? undefined : () => void save()}
+      />
+      <Note icon={Smartphone}>{t('otherPhones')}</Note>
+      <DiscardDialog guard={guard} />
+    </Screen>
+  );
+}
