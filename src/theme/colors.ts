@@ -22,7 +22,7 @@ export const lightColors = {
   accentTint: '#DDF1EA',
   warning: '#8A4B08', // 6.0 on its tint
   warningTint: '#FDF0D5',
-  danger: '#B42318', // 5.6 on its tint
+  danger: '#B42318', // 5.5 on its tint
   onDanger: '#FFFFFF', // 6.6 on danger
   dangerTint: '#FDE7E4',
   /** The dot that marks the phone's own place on a map. */
@@ -43,7 +43,7 @@ export const darkColors: Colors = {
   hairline: '#33302D',
   outline: '#78716C', // 3.2 on well
   accent: '#6FD3B5', // 7.6 on its tint
-  onAccent: '#06281F', // 8.7 on accent
+  onAccent: '#06281F', // 8.8 on accent
   accentTint: '#12332A',
   warning: '#F5C56B', // 8.6 on its tint
   warningTint: '#3A2A0E',
