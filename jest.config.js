@@ -34,7 +34,9 @@ module.exports = {
   projects: [
     onNode('core'),
     onNode('contract'),
-    onNode('server'),
+    onNode('server', {
+      globalSetup: '<rootDir>/tests/server/support/build.ts',
+    }),
     onReactNative('app'),
     onReactNative('device'),
   ],

@@ -3,6 +3,7 @@ import {
   createDatabaseIfMissing,
   developmentDatabaseUrl,
   siblingDatabaseUrl,
+  withConnection,
 } from '../../../dev/database';
 
 export { dropDatabase } from '../../../dev/database';
@@ -13,4 +14,14 @@ export async function createTestDatabase() {
   const url = siblingDatabaseUrl(developmentDatabaseUrl(), name);
   await createDatabaseIfMissing(url);
   return url;
+}
+
+/** Every row of every table, as text. */
+export function dumpDatabase(databaseUrl) {
+  return withConnection(databaseUrl, async (client) => {
+    const { rows } = await client.query(
+      "SELECT schema_to_xml('public', true, false, '')::text AS dump",
+    );
+    return rows[0].dump;
+  });
 }
