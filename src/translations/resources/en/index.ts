@@ -8,3 +8,5 @@ export { default as heldHere } from './heldHere.json';
 export { default as signIn } from './signIn.json';
 export { default as account } from './account.json';
 export { default as movements } from './movements.json';
+export { default as keys } from './keys.json';
+export { default as codes } from './codes.json';
