@@ -1,9 +1,8 @@
 import type { Point } from '../../core/geo';
 import type { LocationService } from '../../src/services/location';
 import type { Permission } from '../../src/services/permission';
+import { CITY_CENTRES } from '../cities';
 import { createCell, type Cell } from './signals';
-
-export const CENTRE_OF_LISBOA: Point = { lat: 38.7139, lng: -9.1394 };
 
 export interface StandInLocation {
   service: LocationService;
@@ -15,7 +14,7 @@ export interface StandInLocation {
 
 export function createLocation(): StandInLocation {
   const permission = createCell<Permission>('granted');
-  const position = createCell<Point | null>(CENTRE_OF_LISBOA);
+  const position = createCell<Point | null>(CITY_CENTRES.Lisboa);
   return {
     permission,
     position,

@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import type { Cell } from '../standIns/signals';
+
+export function useCell<Value>(cell: Cell<Value>): Value {
+  return useSyncExternalStore(cell.watch, cell.get);
+}

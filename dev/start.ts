@@ -1,0 +1,37 @@
+import closeWithGrace from 'close-with-grace';
+import { explainFailure } from '../server/src/failure';
+import { readDatabaseUrl } from '../server/src/settings';
+import { createDatabaseIfMissing, developmentDatabaseUrl } from './database';
+import { startBackend } from './server/backend';
+import { servePage } from './server/page';
+
+async function reachDatabase(): Promise<string> {
+  const url = readDatabaseUrl({ DATABASE_URL: developmentDatabaseUrl() });
+  await createDatabaseIfMissing(url).catch((cause: NodeJS.ErrnoException) => {
+    throw new Error(
+      `Can't use PostgreSQL (${cause.message || cause.code}). Start it, or set DATABASE_URL=postgres://user:password@host/keygreet_dev`,
+    );
+  });
+  return url;
+}
+
+async function start(): Promise<void> {
+  const backend = await startBackend(
+    await reachDatabase(),
+    process.env.PORT || '4000',
+  );
+  const page = await servePage(backend);
+  console.log(`Keygreet is running. Open ${page.url}`);
+  console.log(`Its API is on port ${backend.port}. Ctrl+C stops both.`);
+
+  closeWithGrace(async ({ err }) => {
+    if (err) console.error(err);
+    await page.stop();
+    await backend.stop();
+  });
+}
+
+start().catch((error: unknown) => {
+  console.error(explainFailure(error));
+  process.exit(1);
+});

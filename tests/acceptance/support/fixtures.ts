@@ -1,0 +1,64 @@
+import { test as base, expect } from '@playwright/test';
+import { appLinkFor } from '../../../core/signIn';
+import { startBackend, type Backend } from '../../../dev/server/backend';
+import { unmailedLink } from '../../../dev/server/backstageRoutes';
+import { serveBuiltPage } from '../../../dev/server/page';
+import {
+  createTestDatabase,
+  dropDatabase,
+} from '../../server/support/database';
+import { watchConsole } from './console';
+import { Phone } from './Phone';
+
+export { expect };
+
+interface EachTest {
+  /** A new phone, signed in as `account` if one is given. */
+  openPhone: (account?: { email: string }) => Promise<Phone>;
+}
+
+interface EachWorker {
+  /** The real server, seeded, on this worker's database. The models are bound to it. */
+  server: Backend & { pageUrl: string };
+}
+
+export const test = base.extend<EachTest, EachWorker>({
+  server: [
+    async ({ browserName }, provide) => {
+      expect(browserName).toBe('chromium');
+      const databaseUrl = await createTestDatabase();
+      try {
+        const backend = await startBackend(databaseUrl, '0');
+        const page = await serveBuiltPage(backend, process.env.BUILT_PAGE);
+        await provide({ ...backend, pageUrl: page.url });
+        await page.stop();
+        await backend.stop();
+      } finally {
+        await dropDatabase(databaseUrl);
+      }
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  baseURL: ({ server }, provide) => provide(server.pageUrl),
+
+  context: async ({ context }, provide) => {
+    const complaints = watchConsole(context);
+    await provide(context);
+    expect(complaints, 'errors and warnings in the console').toEqual([]);
+  },
+
+  openPhone: ({ context, server }, provide) =>
+    provide(async (account) => {
+      const page = await context.newPage();
+      await page.goto('/phone.html');
+      const phone = new Phone(page.mainFrame());
+      if (account) {
+        await phone.openLink(
+          appLinkFor(await unmailedLink(server, account.email)),
+        );
+        await expect(phone.role('tablist')).toBeVisible();
+      }
+      return phone;
+    }),
+});
