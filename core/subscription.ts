@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
-import type { Plan, PlanName, PlanStatus } from './api/plans';
+import type { PaidPlanName, Plan, PlanName, PlanStatus } from './api/plans';
 import { PLANS } from './plans';
+import { refuse } from './refusals';
 
 export interface SubscriptionState {
   plan: PlanName;
@@ -10,8 +11,23 @@ export interface SubscriptionState {
   periodStart: Date;
   periodEnd: Date;
   transactionsUsed: number;
-  /** The store's receipt. Null on a plan that renews by itself. */
+  /** The payment behind it. Null on a plan that renews by itself. */
   paymentRef: string | null;
+}
+
+/** One payment to a store: a purchase, or one renewal of it. */
+export interface VerifiedPayment {
+  /** The store's id for it, the same however often its receipt is shown. */
+  reference: string;
+  plan: PaidPlanName;
+  /** It pays for a month from then. */
+  paidAt: Date;
+}
+
+/** Asks an app store about a receipt. The entry point hands one in, or none. */
+export interface ReceiptVerifier {
+  /** Null for a receipt that the store does not vouch for. */
+  verify: (receipt: string) => Promise<VerifiedPayment | null>;
 }
 
 type Period = Pick<SubscriptionState, 'periodStart' | 'periodEnd'>;
@@ -70,6 +86,63 @@ export function chooseFree(
   return current.status === 'past_due'
     ? startSubscription('free', now)
     : { ...current, status: 'canceled' };
+}
+
+/** The payment behind a purchase, on the store's word alone. */
+export async function verifyPurchase(
+  store: ReceiptVerifier | null,
+  { plan, receipt }: { plan: PaidPlanName; receipt: string },
+): Promise<VerifiedPayment> {
+  if (!store) refuse('bad_receipt', 'Purchases aren’t available');
+  const payment = (await store.verify(receipt)) ?? refuse('bad_receipt');
+  return payment.plan === plan
+    ? payment
+    : refuse('bad_receipt', 'This purchase is for another plan');
+}
+
+/** Who has had a payment before. It counts once, and for one account. */
+export type TakenBy = 'nobody' | 'this account' | 'another account';
+
+/** The subscription after a verified payment, unless it is refused as `bad_receipt`. */
+export function takePayment(
+  current: SubscriptionState,
+  { reference, plan, paidAt }: VerifiedPayment,
+  takenBy: TakenBy,
+  now: Date,
+): SubscriptionState {
+  if (takenBy === 'this account') return current;
+  if (takenBy === 'another account') {
+    refuse('bad_receipt', 'This purchase belongs to another account');
+  }
+
+  const bought = startSubscription(plan, paidAt, reference);
+  if (bought.periodEnd <= now) {
+    refuse('bad_receipt', 'The month that this purchase paid for has passed');
+  }
+  const predatesPlan =
+    paidAt < current.periodAnchor && paidAt < current.periodStart;
+  if (predatesPlan && current.plan !== 'free') {
+    refuse('bad_receipt', 'This purchase is older than your current plan');
+  }
+
+  return {
+    ...bought,
+    // A store may date a renewal a little ahead.
+    periodStart: paidAt < now ? paidAt : now,
+    // Reporting a payment late doesn't undo what its month has already used.
+    transactionsUsed:
+      paidAt <= current.periodStart ? current.transactionsUsed : 0,
+  };
+}
+
+/** The operator's choice. It needs no payment, so it renews until it is changed. */
+export function grantPlan(
+  current: SubscriptionState,
+  { plan, status }: Pick<SubscriptionState, 'plan' | 'status'>,
+  now: Date,
+): SubscriptionState {
+  const period = plan === current.plan ? current : startSubscription(plan, now);
+  return { ...period, status, paymentRef: null };
 }
 
 export function describePlan(
