@@ -12,6 +12,8 @@ import { logRequests } from './http/requestLog';
 import { apiRouter } from './http/router';
 import { keyRoutes } from './keys/routes';
 import { movementRoutes } from './movements/routes';
+import { notificationRoutes } from './notifications/routes';
+import { partnerRoutes } from './partners/routes';
 import { planRoutes } from './plans/routes';
 
 export function createApp(context: Context): Express {
@@ -23,6 +25,8 @@ export function createApp(context: Context): Express {
     ...counterRoutes(context),
     ...keyRoutes(context),
     ...movementRoutes(context),
+    ...notificationRoutes,
+    ...partnerRoutes(context),
     ...planRoutes(context),
     health: async () => {
       await db.authenticate();

@@ -13,4 +13,10 @@ export const plans = /* sql */ `
     transactions_used integer NOT NULL CHECK (transactions_used >= 0),
     payment_ref       text
   );
+
+  CREATE TABLE payments (
+    reference text PRIMARY KEY,
+    owner_id  uuid NOT NULL REFERENCES users ON DELETE CASCADE
+  );
+  CREATE INDEX ON payments (owner_id);
 `;

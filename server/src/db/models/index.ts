@@ -10,6 +10,7 @@ import {
   PartnerApplication,
   initPartnerApplication,
 } from './PartnerApplication';
+import { Payment, initPayment } from './Payment';
 import { Session, initSession } from './Session';
 import { SignInLink, initSignInLink } from './SignInLink';
 import { Subscription, initSubscription } from './Subscription';
@@ -24,6 +25,7 @@ export {
   Notification,
   Partner,
   PartnerApplication,
+  Payment,
   Session,
   SignInLink,
   Subscription,
@@ -40,6 +42,7 @@ export function initModels(db: Sequelize): void {
   initNotification(db);
   initPartner(db);
   initPartnerApplication(db);
+  initPayment(db);
   initSession(db);
   initSignInLink(db);
   initSubscription(db);

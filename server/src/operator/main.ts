@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+new Command('operator').description('Run Keygreet’s back office').parse();
