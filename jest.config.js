@@ -9,6 +9,7 @@ const onNode = (name, options = {}) => ({
 const shippedUntranspiled = [
   'react-native[^/]*',
   '@react-native[^/]*',
+  '@notifee',
   '@react-navigation',
   '@reduxjs',
   'immer',

@@ -1,6 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from './context';
 
+/** A job that is stuck on a slow mail server must not hold up a shutdown. */
+const STOP_PATIENCE_MS = 3_000;
+
 /** Background work. Every process runs every job, so each must be safe that way. */
 export interface Job {
   name: string;
@@ -16,7 +19,10 @@ export function startJobs(context: Context, jobs: Job[]): () => Promise<void> {
   const loops = jobs.map((job) => repeat(job, context, stopping.signal));
   return async () => {
     stopping.abort();
-    await Promise.allSettled(loops);
+    await Promise.race([
+      Promise.allSettled(loops),
+      sleep(STOP_PATIENCE_MS, undefined, { ref: false }),
+    ]);
   };
 }
 

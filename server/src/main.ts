@@ -18,5 +18,5 @@ async function main(): Promise<void> {
 
 main().catch((error: unknown) => {
   console.error(explainFailure(error));
-  process.exitCode = 1;
+  process.exit(1);
 });

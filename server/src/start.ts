@@ -11,8 +11,15 @@ import type { Context } from './context';
 import { openDatabase, WHILE_SERVING } from './db/connect';
 import { migrate } from './db/migrate';
 import { sweep } from './db/sweep';
+import { closeGently } from './http/closeGently';
 import { startJobs, type Job } from './jobs';
 import { createMailer } from './mail/mailer';
+import { mailNotifications } from './notifications/mailDelivery';
+import {
+  createPushDelivery,
+  type PushSenderFactory,
+} from './notifications/pushDelivery';
+import { socketPushSender } from './notifications/socketPush';
 
 const JOBS: Job[] = [
   {
@@ -20,12 +27,19 @@ const JOBS: Job[] = [
     pauseMs: 15_000,
     run: ({ db }, stopping) => expireCodes(db, stopping),
   },
+  { name: 'mail notifications', pauseMs: 500, run: mailNotifications },
   { name: 'resend links', pauseMs: 5_000, run: resendLinks },
   { name: 'sweep', pauseMs: 3_600_000, run: sweep },
 ];
 
 /** What an entry point hands in. */
-export type ServerParts = Pick<Context, 'settings' | 'log' | 'receipts'>;
+export interface ServerParts extends Pick<
+  Context,
+  'settings' | 'log' | 'receipts'
+> {
+  /** Keygreet's own socket, unless a push vendor's sender is handed in. */
+  push?: PushSenderFactory;
+}
 
 export interface RunningServer {
   port: number;
@@ -35,7 +49,10 @@ export interface RunningServer {
 }
 
 /** Migrates, checks that it can honour every live code, and serves. */
-export async function startServer(parts: ServerParts): Promise<RunningServer> {
+export async function startServer({
+  push = socketPushSender,
+  ...parts
+}: ServerParts): Promise<RunningServer> {
   const { settings, log } = parts;
   const migrations = await migrate(settings.DATABASE_URL);
   if (migrations.length > 0) log.info({ migrations }, 'migrated');
@@ -47,16 +64,13 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
     mailer: createMailer(settings),
     randomInt: (below) => randomInt(below),
   };
-  const server = createServer(createApp(context));
-  try {
-    await checkSecrets(context);
-    await once(server.listen(settings.PORT, settings.HOST), 'listening');
-  } catch (error) {
-    await context.db.close();
-    throw error;
-  }
+  await checkSecrets(context);
 
-  const stopJobs = startJobs(context, JOBS);
+  const server = createServer(createApp(context));
+  const delivery = await createPushDelivery(context, push, server);
+  await once(server.listen(settings.PORT, settings.HOST), 'listening');
+  const stopJobs = startJobs(context, [...JOBS, delivery.job]);
+
   const { port } = server.address() as AddressInfo;
   log.info({ host: settings.HOST, port }, 'listening');
 
@@ -64,12 +78,10 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
     port,
     context,
     stop: async () => {
-      // Each kept-alive connection closes after the call that it is serving.
-      server.keepAliveTimeout = 1;
-      server.prependListener('request', (_request, response) =>
-        response.setHeader('Connection', 'close'),
-      );
-      await Promise.all([once(server.close(), 'close'), stopJobs()]);
+      const closed = closeGently(server);
+      delivery.close();
+      await Promise.all([closed, stopJobs()]);
+      context.mailer.close();
       await context.db.close();
     },
   };

@@ -1,6 +1,6 @@
 import { refusal, Refused } from '../../../core/refusals';
 
-const DEADLINE_MS = 4_500;
+export const DEADLINE_MS = 4_500;
 
 /**
  * A database that has gone silent still gets the caller a 503 within five

@@ -5,11 +5,14 @@ import { letterAsHtml, letterAsText, type Letter } from './letter';
 export interface Mailer {
   /** Resolves once the mail server has taken the letter. */
   send: (to: string, letter: Letter) => Promise<void>;
+  close: () => void;
 }
 
 export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
   const transport = createTransport({
     url: SMTP_URL,
+    pool: true,
+    maxConnections: 8,
     connectionTimeout: 10_000,
     greetingTimeout: 10_000,
     socketTimeout: 20_000,
@@ -24,5 +27,6 @@ export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
         html: letterAsHtml(letter),
       });
     },
+    close: () => transport.close(),
   };
 }

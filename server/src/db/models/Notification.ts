@@ -9,6 +9,7 @@ import {
 import type { NoticeEvent } from '../../../../core/api/notifications';
 import { randomId } from './columns';
 
+/** Its delivery columns have defaults, and are the business of notifications/ alone. */
 export class Notification extends Model<
   InferAttributes<Notification>,
   InferCreationAttributes<Notification>

@@ -1,0 +1,43 @@
+import { QueryTypes, type Sequelize } from 'sequelize';
+import { NOTICE_COLUMNS, type NoticeRow } from './present';
+
+/**
+ * Which transactions had committed at some moment. A time or a serial number
+ * would not do as a bookmark, because transactions commit out of order.
+ */
+export type Bookmark = string;
+
+export async function bookmarkNow(db: Sequelize): Promise<Bookmark> {
+  const [row] = await db.query<{ snapshot: Bookmark }>(
+    'SELECT pg_current_snapshot() AS snapshot',
+    { type: QueryTypes.SELECT },
+  );
+  if (!row) throw new Error('The database gave no snapshot');
+  return row.snapshot;
+}
+
+// The last condition is for rows restored from another cluster, whose
+// transaction ids mean nothing here.
+const COMMITTED_BETWEEN = /* sql */ `
+  SELECT ${NOTICE_COLUMNS} FROM notifications
+  WHERE (written_by BETWEEN pg_snapshot_xmax($from) AND pg_snapshot_xmax($to)
+         OR written_by = ANY (ARRAY(SELECT pg_snapshot_xip($from))))
+    AND pg_visible_in_snapshot(written_by, $to)
+    AND at > now() - interval '1 hour'
+  ORDER BY at`;
+
+/**
+ * Reading from one bookmark to the next shows each process every notification
+ * once. It is polled: NOTIFY would make all hand-overs commit one at a time,
+ * and a listener would miss what is said while it reconnects.
+ */
+export function committedBetween(
+  db: Sequelize,
+  from: Bookmark,
+  to: Bookmark,
+): Promise<NoticeRow[]> {
+  return db.query<NoticeRow>(COMMITTED_BETWEEN, {
+    bind: { from, to },
+    type: QueryTypes.SELECT,
+  });
+}
