@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
@@ -46,7 +46,11 @@ function useBackCamera(onMissing: () => void): CameraDevice | undefined {
   return camera;
 }
 
-function Viewfinder({ active, onRead, onUnavailable }: ViewfinderProps) {
+function Viewfinder({
+  active,
+  onRead,
+  onUnavailable,
+}: ViewfinderProps): ReactNode {
   const camera = useBackCamera(onUnavailable);
   const decoder = useQrDecoder((texts) => {
     // Frames that were already being decoded still arrive after the camera stops.
