@@ -11,8 +11,8 @@ interface MailLink {
   sent: boolean;
 }
 
-/** Mails a sign-in link, and says in a toast how that went. */
-export function useMailLink(): MailLink {
+/** Mails a sign-in link, and says in a toast how that went, unless `onSent` does. */
+export function useMailLink(onSent?: (email: string) => void): MailLink {
   const { t } = useTranslation('shell');
   const textOf = useFailureText();
   const [requestLink, { isLoading: sending }] = useRequestLinkMutation();
@@ -22,7 +22,8 @@ export function useMailLink(): MailLink {
     const { error } = await requestLink({ email });
     if (error) return toast.error(textOf(toFailure(error)));
     setSent(true);
-    toast.success(t('link.sent', { email }));
+    if (onSent) onSent(email);
+    else toast.success(t('link.sent', { email }));
   }
   return { send, sending, sent };
 }

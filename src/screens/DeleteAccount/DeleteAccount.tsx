@@ -5,7 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { deletionSchema } from '../../../core/api/accounts';
 import type { Input } from '../../../core/api/routes';
 import { IdentityCheck } from '../../components/account/IdentityCheck';
-import { Button, ConfirmDialog, Screen, Text } from '../../components/ui';
+import {
+  Button,
+  ConfirmDialog,
+  Screen,
+  submitOnReturn,
+  Text,
+} from '../../components/ui';
 import { placeFailure } from '../../hooks/placeFailure';
 import { useIdentityProof } from '../../hooks/useIdentityProof';
 import { useShowFailure } from '../../hooks/useShowFailure';
@@ -74,8 +80,7 @@ export function DeleteAccount(): ReactElement {
         needs={proof.needs}
         control={form.control}
         name="currentPassword"
-        returnKeyType="done"
-        onSubmitEditing={() => void ask()}
+        {...submitOnReturn(ask)}
       />
       {question && (
         <ConfirmDialog

@@ -7,7 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { PASSWORD_MIN, passwordChangeSchema } from '../../../core/api/accounts';
 import { IdentityCheck } from '../../components/account/IdentityCheck';
 import { DiscardDialog } from '../../components/shell/DiscardDialog';
-import { Button, FormField, Note, Screen } from '../../components/ui';
+import {
+  Button,
+  FormField,
+  nextOnReturn,
+  Note,
+  Screen,
+  submitOnReturn,
+} from '../../components/ui';
 import { placeFailure } from '../../hooks/placeFailure';
 import { useIdentityProof } from '../../hooks/useIdentityProof';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -35,6 +42,7 @@ export function Password({
   const guard = useLeaveGuard(form.formState.isDirty);
 
   const save = form.handleSubmit(async (values) => {
+    if (isLoading) return;
     const { error } = await changePassword(values);
     if (error) {
       proof.heed(error);
@@ -62,8 +70,7 @@ export function Password({
         needs={proof.needs}
         control={form.control}
         name="currentPassword"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...nextOnReturn(() => form.setFocus('password'))}
       />
       <FormField
         password
@@ -73,8 +80,7 @@ export function Password({
         hint={t('hint', { min: PASSWORD_MIN })}
         icon={Lock}
         autoComplete="new-password"
-        returnKeyType="done"
-        onSubmitEditing={isLoading ? undefined : () => void save()}
+        {...submitOnReturn(save)}
       />
       <Note icon={Smartphone}>{t('otherPhones')}</Note>
       <DiscardDialog guard={guard} />
