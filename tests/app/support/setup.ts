@@ -1,6 +1,23 @@
+import { format } from 'node:util';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// A console error or warning fails the test that caused it.
+let complaints: string[] = [];
+
+beforeEach(() => {
+  complaints = [];
+  for (const level of ['error', 'warn'] as const) {
+    jest.spyOn(console, level).mockImplementation((...parts) => {
+      complaints.push(format(...parts));
+    });
+  }
+});
+
+afterEach(() => {
+  if (complaints.length > 0) throw new Error(complaints.join('\n\n'));
+});
