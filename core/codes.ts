@@ -1,7 +1,8 @@
-import type { CodeStatus } from './api/codes';
+import type { Code, CodeStatus } from './api/codes';
 import type { KeyState } from './api/keys';
 import { archivedRefusal } from './keys';
 import { refusal, type Refusal } from './refusals';
+import type { CodeWindow } from './window';
 
 export const MAX_FAILED_ATTEMPTS = 5;
 export const MAX_ACTIVE_CODES = 100;
@@ -16,6 +17,23 @@ export interface CodeStanding {
   expiresAt: Date;
   /** Failed attempts revoked it, and the owner may still rescue the guest. */
   lockedOut: boolean;
+}
+
+/** What a code promises, whatever its characters. */
+export type CodeTerms = CodeWindow &
+  Pick<Code, 'type' | 'parentCodeId' | 'allowReturn' | 'recipientNickname'>;
+
+/** A return code shares its pickup code's window and recipient. */
+export function returnTerms<Terms extends CodeTerms>(
+  pickup: Terms,
+  pickupId: string,
+): Terms {
+  return {
+    ...pickup,
+    type: 'return',
+    parentCodeId: pickupId,
+    allowReturn: false,
+  };
 }
 
 /** A code expires by the clock, whether or not the expiry job has marked it. */

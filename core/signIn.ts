@@ -1,4 +1,6 @@
 export const LINK_MINUTES = 15;
+/** Nobody's inbox is flooded, and whoever hits this has working links in it. */
+export const MAX_OPEN_LINKS = 10;
 export const SESSION_IDLE_DAYS = 30;
 
 const APP_LINK = 'keygreet://sign-in?token=';

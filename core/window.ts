@@ -1,3 +1,5 @@
+import { refusal, type Refusal } from './refusals';
+
 export const MAX_DAYS_AHEAD = 30;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -25,6 +27,11 @@ export function expiryProblem(
     return `The expiry can be at most ${MAX_DAYS_AHEAD} days from now`;
   }
   return null;
+}
+
+export function windowRefusal(window: CodeWindow, now: Date): Refusal | null {
+  const problem = expiryProblem(window, now);
+  return problem ? refusal('invalid', `expiresAt: ${problem}`) : null;
 }
 
 export function windowsOverlap(a: CodeWindow, b: CodeWindow): boolean {

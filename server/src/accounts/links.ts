@@ -1,13 +1,11 @@
 import { fn, Op, type Sequelize, type Transaction } from 'sequelize';
 import { rateLimited, refuse } from '../../../core/refusals';
-import { LINK_MINUTES } from '../../../core/signIn';
+import { LINK_MINUTES, MAX_OPEN_LINKS } from '../../../core/signIn';
 import type { Context } from '../context';
 import { databaseNow, fromNow } from '../db/clock';
 import { SignInLink } from '../db/models';
 import { drawToken, hashToken } from './tokens';
 
-/** Nobody's inbox is flooded, and whoever hits this has working links in it. */
-const MAX_OPEN_LINKS = 10;
 /** Longer than the mailer waits, so a slow mail is not overtaken by a second. */
 const SENDING_SECONDS = 60;
 const RETRY_SECONDS = 10;

@@ -1,5 +1,9 @@
 import { Op, type Transaction } from 'sequelize';
-import { refuse } from '../../../core/refusals';
+import {
+  IDENTITY_UNPROVEN,
+  WRONG_CURRENT_PASSWORD,
+} from '../../../core/passwords';
+import { refuse, Refused } from '../../../core/refusals';
 import { LINK_MINUTES } from '../../../core/signIn';
 import { fromNow } from '../db/clock';
 import { Session, type User } from '../db/models';
@@ -19,7 +23,7 @@ export async function reauthenticate(
   if (currentPassword) {
     const user = await findUser(caller.userId);
     if (await checkPassword(user, currentPassword)) return;
-    refuse('invalid', 'currentPassword: This is not your current password');
+    throw new Refused(WRONG_CURRENT_PASSWORD);
   }
   const freshLink = await Session.count({
     where: {
@@ -28,12 +32,7 @@ export async function reauthenticate(
       createdAt: { [Op.gt]: fromNow(-LINK_MINUTES, 'minutes') },
     },
   });
-  if (!freshLink) {
-    refuse(
-      'invalid',
-      'currentPassword: Enter your current password, or sign in by link first',
-    );
-  }
+  if (!freshLink) throw new Refused(IDENTITY_UNPROVEN);
 }
 
 /** Locks the caller's account, unless their session ended while they were checked. */

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { Sequelize, Transaction } from 'sequelize';
 import type { User as UserReply } from '../../../core/api/accounts';
 import type { NotifySwitches } from '../../../core/api/notifications';
+import { presentPartner } from '../../../core/present';
 import { refuse } from '../../../core/refusals';
 import { startSubscription } from '../../../core/subscription';
 import { ROW_LOCK } from '../db/locks';
 import { Partner, Session, Subscription, User } from '../db/models';
-import { presentPartner } from '../partners/present';
 
 export async function presentUser(
   user: User,

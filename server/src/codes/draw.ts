@@ -1,26 +1,18 @@
 import { UniqueConstraintError } from 'sequelize';
 import type { Issued } from '../../../core/api/codes';
 import { drawCharacters } from '../../../core/characters';
+import { returnTerms, type CodeTerms } from '../../../core/codes';
+import { presentCode } from '../../../core/present';
 import type { Context } from '../context';
 import type { OwnerLock } from '../db/locks';
 import { AccessCode } from '../db/models';
-import { presentCode } from './present';
 
 /** One draw in 850,000 collides at a million codes, so ten in a row is a broken source. */
 const MAX_DRAWS = 10;
 
 export type CodeSource = Pick<Context, 'hasher' | 'randomInt'>;
 
-type Terms = Pick<
-  AccessCode,
-  | 'keyId'
-  | 'type'
-  | 'parentCodeId'
-  | 'allowReturn'
-  | 'validFrom'
-  | 'expiresAt'
-  | 'recipientNickname'
->;
+type Terms = CodeTerms & { keyId: string };
 
 /**
  * Makes a code on these terms. Its return code is drawn now as well, because
@@ -36,12 +28,7 @@ export async function drawCode(
     ? await storeUnique(
         source,
         lock,
-        {
-          ...terms,
-          type: 'return',
-          parentCodeId: main.row.id,
-          allowReturn: false,
-        },
+        returnTerms(terms, main.row.id),
         'dormant',
       )
     : null;

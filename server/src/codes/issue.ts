@@ -1,8 +1,8 @@
 import type { Issued, NewCode } from '../../../core/api/codes';
 import { issueRefusal, replaceRefusal } from '../../../core/codes';
 import { newCodeRefusal } from '../../../core/plans';
-import { enforce, refuse } from '../../../core/refusals';
-import { expiryProblem } from '../../../core/window';
+import { enforce } from '../../../core/refusals';
+import { windowRefusal } from '../../../core/window';
 import type { OwnerLock } from '../db/locks';
 import { findKey, liveKeys } from '../keys/find';
 import { currentPlan } from '../plans/usage';
@@ -24,8 +24,7 @@ export async function issueCode(
     parentCodeId: null,
   };
 
-  const problem = expiryProblem(terms, lock.now);
-  if (problem) refuse('invalid', `expiresAt: ${problem}`);
+  enforce(windowRefusal(terms, lock.now));
   enforce(issueRefusal(key, await countActiveCodes(lock, keyId)));
 
   const olderKeys = (await liveKeys(lock)).findIndex(({ id }) => id === keyId);

@@ -1,11 +1,11 @@
 import { Op, type Transaction, type WhereOptions } from 'sequelize';
 import type { Code } from '../../../core/api/codes';
 import { revokeRefusal } from '../../../core/codes';
+import { presentCode } from '../../../core/present';
 import { enforce } from '../../../core/refusals';
 import type { OwnerLock } from '../db/locks';
 import { AccessCode } from '../db/models';
 import { findCode } from './find';
-import { presentCode } from './present';
 
 /** A moment within a transaction that holds the lock of the codes' owner. */
 interface Moment {

@@ -1,25 +1,8 @@
 import type { Key as KeyReply, KeyDetail } from '../../../core/api/keys';
+import { presentCode, presentKey } from '../../../core/present';
 import { listedCodes } from '../codes/find';
-import { presentCode } from '../codes/present';
 import type { OwnerScope } from '../db/locks';
-import type { Key } from '../db/models';
-import { presentPartner } from '../partners/present';
 import { findKey, findKeys, liveKeys } from './find';
-
-function presentKey(key: Key, freeKey: Key | undefined): KeyReply {
-  return {
-    id: key.id,
-    label: key.label,
-    fobCode: key.fobCode,
-    state: key.state,
-    stateSince: key.stateSince.toISOString(),
-    dueBackAt: key.dueBackAt?.toISOString() ?? null,
-    isFreeKey: key.id === freeKey?.id,
-    createdAt: key.createdAt.toISOString(),
-    homePartner: key.homePartner && presentPartner(key.homePartner),
-    currentPartner: key.currentPartner && presentPartner(key.currentPartner),
-  };
-}
 
 export async function showKeys(
   ownerId: string,
