@@ -1,10 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { NewCode } from '../../core/api/codes';
+import type { Period } from './period';
 
 export type TabParams = {
   Keys: undefined;
-  History: { keyId?: string } | undefined;
+  History: { keyId?: string; period?: Period } | undefined;
   Counter: undefined;
   HeldHere: undefined;
   Account: undefined;
@@ -21,6 +22,7 @@ export type ScreenParams = {
   OwnerTabs: NavigatorScreenParams<TabParams> | undefined;
   AddKey: undefined;
   KeyDetail: { keyId: string };
+  RenameKey: { keyId: string };
   NewCode: { keyId: string; type: NewCode['type'] };
   CodeReady: { keyId: string; codeId: string };
   PartnerMap: { keyId: string };

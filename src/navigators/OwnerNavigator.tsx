@@ -3,10 +3,16 @@ import { useFreshData } from '../hooks/useFreshData';
 import { usePush } from '../hooks/usePush';
 import { useSaveAhead } from '../hooks/useSaveAhead';
 import { Account } from '../screens/Account/Account';
+import { AddKey } from '../screens/AddKey/AddKey';
+import { BecomePartner } from '../screens/BecomePartner/BecomePartner';
+import { CodeReady } from '../screens/CodeReady/CodeReady';
 import { DeleteAccount } from '../screens/DeleteAccount/DeleteAccount';
+import { KeyDetail } from '../screens/KeyDetail/KeyDetail';
+import { Keys } from '../screens/Keys/Keys';
+import { NewCode } from '../screens/NewCode/NewCode';
 import { NotificationSettings } from '../screens/NotificationSettings/NotificationSettings';
 import { Password } from '../screens/Password/Password';
-import { BecomePartner } from '../screens/BecomePartner/BecomePartner';
+import { RenameKey } from '../screens/RenameKey/RenameKey';
 import { Stack, useStackOptions } from './stack';
 import { Tab, useTabOptions } from './tabs';
 
@@ -17,6 +23,7 @@ function OwnerTabs(): ReactNode {
 
   return (
     <Tab.Navigator screenOptions={useTabOptions()}>
+      <Tab.Screen name="Keys" component={Keys} />
       <Tab.Screen name="Account" component={Account} />
     </Tab.Navigator>
   );
@@ -26,6 +33,11 @@ export function OwnerNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="OwnerTabs" component={OwnerTabs} />
+      <Stack.Screen name="AddKey" component={AddKey} />
+      <Stack.Screen name="KeyDetail" component={KeyDetail} />
+      <Stack.Screen name="RenameKey" component={RenameKey} />
+      <Stack.Screen name="NewCode" component={NewCode} />
+      <Stack.Screen name="CodeReady" component={CodeReady} />
       <Stack.Screen
         name="NotificationSettings"
         component={NotificationSettings}

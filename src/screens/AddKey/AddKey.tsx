@@ -1,0 +1,129 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { newKeySchema } from '../../../core/api/keys';
+import {
+  CameraNotice,
+  type CameraProblem,
+} from '../../components/fobs/CameraNotice';
+import { FobCodeField } from '../../components/fobs/FobCodeField';
+import { FobScanner } from '../../components/fobs/FobScanner';
+import { LabelField } from '../../components/keys/LabelField';
+import { DiscardDialog } from '../../components/shell/DiscardDialog';
+import {
+  Banner,
+  Button,
+  nextOnReturn,
+  Screen,
+  submitOnReturn,
+  Text,
+} from '../../components/ui';
+import { placeFailure } from '../../hooks/placeFailure';
+import { useAskToNotify } from '../../hooks/useAskToNotify';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useShowFailure } from '../../hooks/useShowFailure';
+import type { ScreenProps } from '../../lib/screenParams';
+import { useAddKeyMutation } from '../../store/api/keys';
+import { NoRoomBanner } from './NoRoomBanner';
+
+/** How the fob code gets into the form, or why it has to be typed. */
+type Entry = 'scanning' | 'scanned' | 'typed' | { problem: CameraProblem };
+
+const FOB_REFUSALS = {
+  fob_unknown: 'fobCode',
+  fob_linked: 'fobCode',
+  fob_retired: 'fobCode',
+} as const;
+
+export function AddKey({ navigation }: ScreenProps<'AddKey'>): ReactElement {
+  const { t } = useTranslation('keys');
+  const showFailure = useShowFailure();
+  const askToNotify = useAskToNotify();
+  const [addKey] = useAddKeyMutation();
+  const [entry, setEntry] = useState<Entry>('scanning');
+  const form = useForm({
+    resolver: zodResolver(newKeySchema),
+    defaultValues: { fobCode: '', label: '' },
+  });
+  const { isDirty, isSubmitting, errors } = form.formState;
+  const guard = useLeaveGuard(isDirty);
+
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      const key = await addKey(values).unwrap();
+      guard.release();
+      navigation.replace('KeyDetail', { keyId: key.id });
+      // A new key is the free one only when it is its owner's first.
+      if (key.isFreeKey) askToNotify();
+    } catch (caught) {
+      if (!placeFailure(caught, form, FOB_REFUSALS)) showFailure(caught);
+    }
+  });
+
+  function takeScan(fobCode: string): void {
+    form.setValue('fobCode', fobCode, { shouldDirty: true });
+    form.clearErrors('fobCode');
+    setEntry('scanned');
+  }
+
+  return (
+    <Screen
+      title={t('addKey')}
+      footer={
+        entry === 'scanning' ? (
+          <Button
+            variant="outline"
+            icon={Keyboard}
+            label={t('add.type')}
+            onPress={() => setEntry('typed')}
+          />
+        ) : (
+          <Button label={t('addKey')} busy={isSubmitting} onPress={submit} />
+        )
+      }
+    >
+      <NoRoomBanner />
+      {entry === 'scanning' ? (
+        <>
+          <Text tone="secondary">{t('add.scan')}</Text>
+          <FobScanner
+            onScan={takeScan}
+            onUnavailable={(problem) => setEntry({ problem })}
+          />
+        </>
+      ) : (
+        <>
+          {typeof entry === 'object' && <CameraNotice {...entry} />}
+          {entry === 'scanned' && !errors.fobCode && (
+            <Banner tone="accent" message={t('add.scanned')} />
+          )}
+          <FobCodeField
+            control={form.control}
+            name="fobCode"
+            autoFocus={entry !== 'scanned'}
+            hint={entry === 'typed' ? t('add.fobHint') : undefined}
+            {...nextOnReturn(() => form.setFocus('label'))}
+          />
+          <LabelField
+            control={form.control}
+            name="label"
+            autoFocus={entry === 'scanned'}
+            hint={t('label.hint')}
+            {...submitOnReturn(() => isSubmitting || submit())}
+          />
+          <Button
+            variant="text"
+            icon={ScanLine}
+            label={t(entry === 'scanned' ? 'add.scanAgain' : 'add.useCamera')}
+            disabled={isSubmitting}
+            onPress={() => setEntry('scanning')}
+          />
+        </>
+      )}
+      <DiscardDialog guard={guard} />
+    </Screen>
+  );
+}

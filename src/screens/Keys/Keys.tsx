@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { UnprovenEmailBanner } from '../../components/shell/UnprovenEmailBanner';
+import {
+  Button,
+  EmptyView,
+  ErrorView,
+  LoadingView,
+  Screen,
+  ShopIllustration,
+} from '../../components/ui';
+import { useFailureText } from '../../hooks/useFailureText';
+import { useKeys } from '../../hooks/useKeys';
+import { ArchivedKeys } from './ArchivedKeys';
+import { KeyList } from './KeyList';
+
+export function Keys(): ReactElement {
+  const { t } = useTranslation('keys');
+  const navigation = useNavigation();
+  const textOf = useFailureText();
+  const remote = useKeys();
+  const { data: keys, loading, failure, offline, refresh } = remote;
+
+  const open = (keyId: string): void =>
+    navigation.navigate('KeyDetail', { keyId });
+  const addKey = {
+    label: t('addKey'),
+    icon: Plus,
+    onPress: () => navigation.navigate('AddKey'),
+  };
+
+  return (
+    <Screen
+      title={t('title')}
+      actions={!!keys?.length && <Button compact {...addKey} />}
+      onRefresh={refresh}
+      refreshing={remote.refreshing}
+    >
+      <OfflineBanner of={remote} />
+      <UnprovenEmailBanner />
+      {loading && <LoadingView />}
+      {failure && (
+        <ErrorView
+          message={textOf(failure)}
+          offline={offline}
+          onRetry={refresh}
+        />
+      )}
+      {keys?.length === 0 && (
+        <EmptyView
+          picture={<ShopIllustration />}
+          title={t('empty.title')}
+          body={t('empty.body')}
+          action={addKey}
+        />
+      )}
+      {!!keys?.length && <KeyList keys={keys} onOpen={open} />}
+      {keys && <ArchivedKeys onOpen={open} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,147 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { KeyDetail } from '../../../core/api/keys';
+import { timeZoneOf } from '../../components/keys/keyTimes';
+import { DiscardDialog } from '../../components/shell/DiscardDialog';
+import {
+  Banner,
+  Button,
+  FormField,
+  ListCard,
+  Screen,
+  Segmented,
+  SwitchRow,
+  useAnnouncement,
+} from '../../components/ui';
+import { placeFailure } from '../../hooks/placeFailure';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useNow } from '../../hooks/useNow';
+import { useShowFailure } from '../../hooks/useShowFailure';
+import { useIssueCodeMutation } from '../../store/api/codes';
+import { isNoConnection } from '../../store/failure';
+import { Cost } from './Cost';
+import {
+  allowsReturn,
+  draftSchema,
+  hasEntries,
+  windowOf,
+  type CodeRequest,
+  type Draft,
+} from './draft';
+import { OverlapWarning } from './OverlapWarning';
+import { Purpose } from './Purpose';
+import { WindowFields } from './WindowFields';
+
+interface Props {
+  of: KeyDetail;
+  /** Chosen at first. */
+  type: Draft['type'];
+  offline: boolean;
+  onIssued: (codeId: string) => void;
+}
+
+export function CodeForm({
+  of: key,
+  type: firstType,
+  offline,
+  onIssued,
+}: Props): ReactElement {
+  const { t } = useTranslation(['codes', 'common']);
+  const now = useNow();
+  const showFailure = useShowFailure();
+  const [issueCode, { error, isSuccess: issued }] = useIssueCodeMutation();
+  const timeZone = timeZoneOf(key);
+
+  const form = useForm<Draft, unknown, CodeRequest>({
+    resolver: zodResolver(draftSchema(timeZone)),
+    mode: 'onChange',
+    defaultValues: {
+      type: firstType,
+      validFrom: 'now',
+      expiresAt: 'oneDay',
+      allowReturn: false,
+      recipientNickname: '',
+    },
+  });
+  const { control } = form;
+  const draft = useWatch({ control, compute: (values: Draft) => values });
+  const guard = useLeaveGuard(hasEntries(draft));
+
+  const unanswered = isNoConnection(error);
+  useAnnouncement(unanswered ? t('common:noConnection') : undefined);
+
+  const submit = form.handleSubmit(async (request) => {
+    try {
+      const { id } = await issueCode({ keyId: key.id, ...request }).unwrap();
+      guard.release();
+      onIssued(id);
+    } catch (caught) {
+      if (isNoConnection(caught) || placeFailure(caught, form)) return;
+      showFailure(caught);
+    }
+  });
+
+  return (
+    <Screen
+      title={t('form.title')}
+      footer={
+        <>
+          {offline || unanswered ? (
+            <Banner
+              tone="warning"
+              icon={WifiOff}
+              message={t('common:noConnection')}
+            />
+          ) : (
+            <Cost keyId={key.id} allowReturn={allowsReturn(draft)} />
+          )}
+          <Button
+            label={t(unanswered ? 'common:tryAgain' : 'form.create')}
+            busy={form.formState.isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <Segmented
+        label={t('form.type')}
+        options={[
+          { value: 'pickup', label: t('kind.pickup') },
+          { value: 'deposit', label: t('kind.deposit') },
+        ]}
+        value={draft.type}
+        onChange={(type) => form.setValue('type', type)}
+      />
+      <Purpose of={key} type={draft.type} />
+      <WindowFields control={control} timeZone={timeZone} now={now} />
+      {draft.type === 'pickup' && (
+        <>
+          {/* The new code joins the key's own before this screen has gone. */}
+          {!issued && (
+            <OverlapWarning of={key} window={windowOf(draft, timeZone, now)} />
+          )}
+          <ListCard>
+            <SwitchRow
+              title={t('form.allowReturn')}
+              subtitle={t('form.allowReturnHint')}
+              value={draft.allowReturn}
+              onChange={(allow) => form.setValue('allowReturn', allow)}
+            />
+          </ListCard>
+        </>
+      )}
+      <FormField
+        control={control}
+        name="recipientNickname"
+        label={t('form.nickname')}
+        hint={t('form.nicknameHint')}
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <DiscardDialog guard={guard} />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyLoader } from '../../components/keys/KeyLoader';
+import type { ScreenProps } from '../../lib/screenParams';
+import { CodeForm } from './CodeForm';
+
+export function NewCode({
+  navigation,
+  route,
+}: ScreenProps<'NewCode'>): ReactElement {
+  const { t } = useTranslation('codes');
+  const { keyId, type } = route.params;
+  return (
+    <KeyLoader keyId={keyId} title={t('form.title')}>
+      {(key, { offline }) => (
+        <CodeForm
+          of={key}
+          type={type}
+          offline={offline}
+          onIssued={(codeId) =>
+            navigation.replace('CodeReady', { keyId, codeId })
+          }
+        />
+      )}
+    </KeyLoader>
+  );
+}
