@@ -4,4 +4,4 @@ export { ThemeProvider } from './ThemeProvider';
 export { makeStyles, useTheme } from './themes';
 export { fonts, typeScale, type TextVariant } from './typography';
 export { useReducedMotion } from './useReducedMotion';
-export { useSmallPhone } from './useSmallPhone';
+export { usePhoneSize } from './usePhoneSize';

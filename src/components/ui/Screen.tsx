@@ -83,6 +83,8 @@ export function Screen({
         )}
         {scroll ? (
           <ScrollView
+            // So that a keyboard can scroll a body that holds no control.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LINK_MINUTES } from '../../../core/signIn';
 import { Button, EmptyView, Screen, Text } from '../../components/ui';
-import { useSendLink } from '../../hooks/useSendLink';
+import { useMailLink } from '../../hooks/useMailLink';
 import type { ScreenProps } from '../../lib/screenParams';
-import { toast } from '../../lib/toast';
 
 export function CheckMail({
   navigation,
@@ -13,9 +12,7 @@ export function CheckMail({
 }: ScreenProps<'CheckMail'>): ReactElement {
   const { t } = useTranslation('signIn');
   const { email } = route.params;
-  const { sendLink, sending } = useSendLink(() =>
-    toast.success(t('checkMail.sentAgain')),
-  );
+  const { send, sending } = useMailLink();
 
   return (
     <Screen
@@ -29,7 +26,7 @@ export function CheckMail({
             variant="outline"
             label={t('checkMail.sendAgain')}
             busy={sending}
-            onPress={() => sendLink(email)}
+            onPress={() => send(email)}
           />
           <Button
             variant="text"

@@ -11,7 +11,8 @@ import {
 } from '../../components/fobs/CameraNotice';
 import { FobCodeField } from '../../components/fobs/FobCodeField';
 import { FobScanner } from '../../components/fobs/FobScanner';
-import { Button } from '../../components/ui';
+import { Button, nextOnReturn } from '../../components/ui';
+import { useOnForeground } from '../../hooks/useOnForeground';
 import { StepTitle } from './StepTitle';
 
 const typedFobSchema = presentedSchema.pick({ fobCode: true });
@@ -34,6 +35,11 @@ export function FobStep({
     defaultValues: { fobCode: '' },
   });
   const submit = form.handleSubmit(({ fobCode }) => onFob(fobCode));
+
+  // The camera may have been allowed in the phone's settings meanwhile.
+  useOnForeground(() => {
+    if (cameraProblem === 'blocked') onCameraProblem(null);
+  });
 
   if (!typing && !cameraProblem) {
     return (
@@ -58,9 +64,7 @@ export function FobStep({
         control={form.control}
         name="fobCode"
         hint={cameraProblem ? undefined : t('fob.hint')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => void submit()}
+        {...nextOnReturn(() => void submit())}
       />
       <Button label={t('fob.continue')} onPress={submit} />
       <Button

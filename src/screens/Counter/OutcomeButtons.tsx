@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui';
+import { usePhoneSize } from '../../theme';
 import type { VisitFlow } from './useVisit';
 import {
   afterRemedy,
@@ -47,6 +48,7 @@ export function OutcomeButtons({
   onStartOver,
 }: Props): ReactElement {
   const { t } = useTranslation(['counter', 'common']);
+  const { short } = usePhoneSize();
   const { label, take } = nextStep(outcome, flow);
   return (
     <>
@@ -54,6 +56,7 @@ export function OutcomeButtons({
       {label !== 'nextVisitor' && (
         <Button
           variant="text"
+          compact={short}
           label={t(label === 'confirm' ? 'common:cancel' : 'startOver')}
           disabled={flow.busy}
           onPress={onStartOver}

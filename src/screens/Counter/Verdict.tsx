@@ -2,7 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/ui';
-import { radius, space, useSmallPhone, useTheme, type Tone } from '../../theme';
+import {
+  radius,
+  space,
+  typeScale,
+  usePhoneSize,
+  useTheme,
+  type Tone,
+} from '../../theme';
 
 export interface VerdictProps {
   tone: Tone;
@@ -22,20 +29,19 @@ export function Verdict({
   solid = false,
 }: VerdictProps): ReactElement {
   const { ink, tint } = useTheme().tones[tone];
-  const small = useSmallPhone();
+  const { narrow, short } = usePhoneSize();
   const [color, backgroundColor] = solid ? [tint, ink] : [ink, tint];
+  const variant = narrow ? 'display' : 'hero';
+  // A reason breaks into even lines. A receipt's few words stay on one.
+  const maxWidth = solid ? undefined : typeScale[variant].fontSize * 8;
   return (
     <View
       accessible
       role="alert"
-      style={[styles.panel, small && styles.small, { backgroundColor }]}
+      style={[styles.panel, short && styles.short, { backgroundColor }]}
     >
-      <Icon size={small ? 44 : 96} color={color} />
-      <Text
-        variant={small ? 'display' : 'hero'}
-        align="center"
-        style={{ color }}
-      >
+      <Icon size={short ? 44 : 96} color={color} />
+      <Text variant={variant} align="center" style={{ color, maxWidth }}>
         {title}
       </Text>
       <Text align="center" style={[styles.advice, { color }]}>
@@ -54,6 +60,6 @@ const styles = StyleSheet.create({
     padding: space.lg,
     borderRadius: radius.sheet,
   },
-  small: { gap: space.xs, padding: space.md },
+  short: { gap: space.xs, padding: space.md },
   advice: { width: '100%', maxWidth: 280 },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { linkRequestSchema } from '../../../core/api/accounts';
 import { EmailField } from '../../components/signIn/EmailField';
 import { Button, Screen, submitOnReturn, Text } from '../../components/ui';
-import { useSendLink } from '../../hooks/useSendLink';
+import { useMailLink } from '../../hooks/useMailLink';
 import type { ScreenProps } from '../../lib/screenParams';
 
 export function RequestLink({
@@ -13,14 +13,14 @@ export function RequestLink({
   route,
 }: ScreenProps<'RequestLink'>): ReactElement {
   const { t } = useTranslation('signIn');
-  const { sendLink, sending } = useSendLink((email) =>
+  const { send, sending } = useMailLink((email) =>
     navigation.navigate('CheckMail', { email }),
   );
   const form = useForm({
     resolver: zodResolver(linkRequestSchema),
     defaultValues: { email: route.params?.email ?? '' },
   });
-  const submit = form.handleSubmit(({ email }) => sendLink(email));
+  const submit = form.handleSubmit(({ email }) => send(email));
 
   return (
     <Screen

@@ -14,7 +14,7 @@ import {
   submitOnReturn,
 } from '../../components/ui';
 import { placeFailure } from '../../hooks/placeFailure';
-import { useSendLink } from '../../hooks/useSendLink';
+import { useMailLink } from '../../hooks/useMailLink';
 import { useShowFailure } from '../../hooks/useShowFailure';
 import type { ScreenProps } from '../../lib/screenParams';
 import { useSignInMutation } from '../../store/api/accounts';
@@ -25,7 +25,7 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('signIn');
   const [signIn, { isLoading }] = useSignInMutation();
   const showFailure = useShowFailure();
-  const { sendLink, sending } = useSendLink((email) =>
+  const { send, sending } = useMailLink((email) =>
     navigation.navigate('CheckMail', { email }),
   );
   const form = useForm({
@@ -44,7 +44,7 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   async function signInByLink(): Promise<void> {
     const typed = { email: form.getValues('email') };
     const request = linkRequestSchema.safeParse(typed);
-    if (request.success) await sendLink(request.data.email);
+    if (request.success) await send(request.data.email);
     else navigation.navigate('RequestLink', typed);
   }
 

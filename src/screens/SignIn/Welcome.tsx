@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Mark, Text } from '../../components/ui';
-import { space, useSmallPhone } from '../../theme';
+import { space, usePhoneSize } from '../../theme';
 
 export function Welcome(): ReactElement {
   const { t } = useTranslation('signIn');
-  const small = useSmallPhone();
+  const { narrow, short } = usePhoneSize();
   return (
-    <View style={small ? styles.tight : styles.roomy}>
-      <Mark size={small ? 48 : 64} />
+    <View style={short ? styles.tight : styles.roomy}>
+      <Mark size={short ? 48 : 64} />
       <View style={styles.words}>
-        <Text role="heading" variant={small ? 'display' : 'hero'}>
+        <Text role="heading" variant={narrow ? 'display' : 'hero'}>
           {t('headline')}
         </Text>
         <Text tone="secondary">{t('pitch')}</Text>
