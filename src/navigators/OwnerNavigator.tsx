@@ -13,6 +13,9 @@ import { NewCode } from '../screens/NewCode/NewCode';
 import { NotificationSettings } from '../screens/NotificationSettings/NotificationSettings';
 import { Password } from '../screens/Password/Password';
 import { RenameKey } from '../screens/RenameKey/RenameKey';
+import { History } from '../screens/History/History';
+import { PartnerMap } from '../screens/PartnerMap/PartnerMap';
+import { Plans } from '../screens/Plans/Plans';
 import { Stack, useStackOptions } from './stack';
 import { Tab, useTabOptions } from './tabs';
 
@@ -24,6 +27,7 @@ function OwnerTabs(): ReactNode {
   return (
     <Tab.Navigator screenOptions={useTabOptions()}>
       <Tab.Screen name="Keys" component={Keys} />
+      <Tab.Screen name="History" component={History} />
       <Tab.Screen name="Account" component={Account} />
     </Tab.Navigator>
   );
@@ -38,6 +42,8 @@ export function OwnerNavigator(): ReactNode {
       <Stack.Screen name="RenameKey" component={RenameKey} />
       <Stack.Screen name="NewCode" component={NewCode} />
       <Stack.Screen name="CodeReady" component={CodeReady} />
+      <Stack.Screen name="PartnerMap" component={PartnerMap} />
+      <Stack.Screen name="Plans" component={Plans} />
       <Stack.Screen
         name="NotificationSettings"
         component={NotificationSettings}

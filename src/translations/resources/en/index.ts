@@ -10,3 +10,6 @@ export { default as account } from './account.json';
 export { default as movements } from './movements.json';
 export { default as keys } from './keys.json';
 export { default as codes } from './codes.json';
+export { default as history } from './history.json';
+export { default as partners } from './partners.json';
+export { default as plans } from './plans.json';

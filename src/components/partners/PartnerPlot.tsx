@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import type { PartnerMapProps } from '../../services/map';
+import { useTheme } from '../../theme';
+import { DistanceRings, ScaleGrid } from './PlotGuides';
+import { layOutPlot, type Box } from './plotLayout';
+import { PlotPin } from './PlotPin';
+
+/** The map that needs no provider: each partner in its true direction and at its true distance, north up. */
+export function PartnerPlot({
+  centre,
+  centredOnUser,
+  partners,
+  selectedId,
+  onSelect,
+}: PartnerMapProps): ReactElement {
+  const { t } = useTranslation('partners');
+  const { colors } = useTheme();
+  const [box, setBox] = useState<Box | null>(null);
+  const layout = box && layOutPlot({ centre, partners }, box);
+  const Guides = centredOnUser ? DistanceRings : ScaleGrid;
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('map.label')}
+      onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.accentTint }]}
+    >
+      {box && layout && (
+        <Svg aria-hidden width={box.width} height={box.height}>
+          {layout.clusters.flat().map(({ partner, x, y }) => (
+            <Circle
+              key={partner.id}
+              cx={x}
+              cy={y}
+              r={3}
+              fill={partner.freeSlots > 0 ? colors.accent : colors.outline}
+              fillOpacity={0.55}
+            />
+          ))}
+          <Guides layout={layout} box={box} />
+        </Svg>
+      )}
+      {layout?.clusters.map((cluster) => (
+        <PlotPin
+          key={cluster[0].partner.id}
+          cluster={cluster}
+          selectedId={selectedId}
+          onSelect={onSelect}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import HistoryIcon from 'lucide-react-native/icons/history';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyView, ErrorView, LoadingView } from '../../components/ui';
+import { useFailureText } from '../../hooks/useFailureText';
+import type { PagedMovements } from '../../hooks/useMovements';
+
+interface Props {
+  movements: PagedMovements;
+  filtered: boolean;
+  onClearFilters: () => void;
+}
+
+export function NoMovements({
+  movements: { loading, failure, offline, refresh },
+  filtered,
+  onClearFilters,
+}: Props): ReactElement {
+  const { t } = useTranslation('history');
+  const navigation = useNavigation();
+  const textOf = useFailureText();
+
+  if (loading) return <LoadingView />;
+  if (failure) {
+    return (
+      <ErrorView
+        message={textOf(failure)}
+        offline={offline}
+        onRetry={refresh}
+      />
+    );
+  }
+  return filtered ? (
+    <EmptyView
+      icon={SearchX}
+      tone="neutral"
+      title={t('noMatch.title')}
+      body={t('noMatch.body')}
+      action={{
+        label: t('noMatch.action'),
+        variant: 'outline',
+        onPress: onClearFilters,
+      }}
+    />
+  ) : (
+    <EmptyView
+      icon={HistoryIcon}
+      title={t('empty.title')}
+      body={t('empty.body')}
+      action={{
+        label: t('empty.action'),
+        variant: 'outline',
+        onPress: () => navigation.navigate('OwnerTabs', { screen: 'Keys' }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePartnerWords } from '../../components/partners/usePartnerWords';
+import { Button, EmptyView, ErrorView, LoadingView } from '../../components/ui';
+import { useFailureText } from '../../hooks/useFailureText';
+import { CityPrompt } from './CityPrompt';
+import { widerThan } from './radii';
+import type { Search } from './usePartnerSearch';
+
+/** Says why there are no partners to show yet, and what to do about it. */
+export function NoPartners({ search }: { search: Search }): ReactElement {
+  const { t } = useTranslation('partners');
+  const { distance } = usePartnerWords();
+  const textOf = useFailureText();
+  const { query, results } = search;
+  const cityInstead = { label: t('cityInstead'), onPress: search.searchByCity };
+
+  if (!query && search.byCity) return <CityPrompt search={search} />;
+  if (!query) {
+    return (
+      <>
+        <LoadingView label={t('locating')} />
+        <Button variant="outline" {...cityInstead} />
+      </>
+    );
+  }
+  if (results.failure) {
+    return (
+      <ErrorView
+        message={textOf(results.failure)}
+        offline={results.offline}
+        onRetry={results.refresh}
+      />
+    );
+  }
+  if (!results.data) return <LoadingView label={t('searching')} />;
+  if ('city' in query) {
+    return (
+      <EmptyView
+        icon={SearchX}
+        tone="neutral"
+        title={t('none.city', { city: query.city })}
+        body={t('none.cityBody')}
+      />
+    );
+  }
+
+  const wider = widerThan(query.radius);
+  return (
+    <EmptyView
+      icon={MapPinOff}
+      tone="neutral"
+      title={t('none.near', { distance: distance(query.radius) })}
+      body={t(wider ? 'none.nearBody' : 'none.furthestBody')}
+      action={
+        wider
+          ? {
+              label: t('none.widen', { distance: distance(wider) }),
+              onPress: () => search.setRadius(wider),
+            }
+          : cityInstead
+      }
+    >
+      {!!wider && <Button variant="text" {...cityInstead} />}
+    </EmptyView>
+  );
+}

@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PAID_PLANS, type Plan } from '../../../core/api/plans';
+import { PLANS } from '../../../core/plans';
+import { UsageCard } from '../../components/plans/UsageCard';
+import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import {
+  Banner,
+  ErrorView,
+  LoadingView,
+  Screen,
+  SectionTitle,
+  Text,
+} from '../../components/ui';
+import { useFailureText } from '../../hooks/useFailureText';
+import { useRemote } from '../../hooks/useRemote';
+import type { ScreenProps } from '../../lib/screenParams';
+import { toast } from '../../lib/toast';
+import { useGetPlanQuery } from '../../store/api/plans';
+import { BackToFree } from './BackToFree';
+import { CheckoutFooter } from './CheckoutFooter';
+import { PaidPlan } from './PaidPlan';
+import { useCheckout } from './useCheckout';
+import { useOffers } from './useOffers';
+
+export function Plans({
+  navigation,
+  route,
+}: ScreenProps<'Plans'>): ReactElement {
+  const { t } = useTranslation(['plans', 'common']);
+  const textOf = useFailureText();
+  const reason = route.params?.reason;
+  const remote = useRemote(useGetPlanQuery());
+  const { data: plan, failure, offline } = remote;
+  const offers = useOffers();
+
+  function onChanged(changed: Plan): void {
+    toast.success(t('nowOn', { plan: PLANS[changed.plan].title }));
+    // The form that was refused waits beneath, with what was typed into it.
+    if (reason && navigation.isFocused()) navigation.goBack();
+  }
+
+  const checkout = useCheckout(plan, onChanged);
+  const obstacle = reason ?? (plan?.status === 'past_due' && t('pastDue'));
+
+  return (
+    <Screen
+      title={t('title')}
+      onRefresh={remote.refresh}
+      refreshing={remote.refreshing}
+      footer={plan && checkout && <CheckoutFooter checkout={checkout} />}
+    >
+      {!!obstacle && <Banner tone="danger" message={obstacle} />}
+      <OfflineBanner of={remote} />
+      {remote.loading && <LoadingView />}
+      {failure && (
+        <ErrorView
+          message={textOf(failure)}
+          offline={offline}
+          onRetry={remote.refresh}
+        />
+      )}
+      {plan && (
+        <>
+          <UsageCard plan={plan} offer={offers.of(plan.plan)} />
+          <SectionTitle>{t(checkout ? 'choose' : 'compare')}</SectionTitle>
+          {!checkout && <Banner tone="neutral" message={t('unavailable')} />}
+          {offers.failed && (
+            <Banner
+              tone="warning"
+              message={t('noPrices')}
+              action={{ label: t('common:tryAgain'), onPress: offers.retry }}
+            />
+          )}
+          {PAID_PLANS.map((name) => (
+            <PaidPlan
+              key={name}
+              name={name}
+              offer={offers.of(name)}
+              current={plan}
+              checkout={checkout}
+              offline={offline}
+            />
+          ))}
+          {plan.plan !== 'free' && (
+            <BackToFree current={plan} onChanged={onChanged} />
+          )}
+          <Text variant="small" tone="secondary">
+            {t('smallPrint')}
+          </Text>
+        </>
+      )}
+    </Screen>
+  );
+}
