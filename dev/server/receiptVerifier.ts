@@ -1,4 +1,4 @@
-import type { ReceiptVerifier } from '../../server/src/plans/receiptVerifier';
+import type { ReceiptVerifier } from '../../core/subscription';
 import { readDevReceipt } from '../standIns/receipts';
 
 /** Vouches for whatever the billing stand-in has sold. */

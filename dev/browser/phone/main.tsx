@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../../../src/App';
 import { createSocketPush } from '../../../src/device/push';
 import { createStandInPhone } from '../../standIns/phone';
@@ -20,6 +21,8 @@ const phone = createStandInPhone({
 rememberSwitches(phone, folderIn(storage, 'switches'));
 window.standInPhone = phone;
 
+// On by default on phones, where it takes hidden screens out of reach.
+enableScreens();
 adoptAppColors();
 createRoot(elementById('app')).render(<App services={phone.services} />);
 createRoot(elementById('system')).render(
