@@ -141,6 +141,12 @@ export function grantPlan(
   { plan, status }: Pick<SubscriptionState, 'plan' | 'status'>,
   now: Date,
 ): SubscriptionState {
+  if (plan === 'free' && status !== 'active') {
+    refuse(
+      'invalid',
+      'The Free plan has nothing to pay or cancel, so it is always active',
+    );
+  }
   const period = plan === current.plan ? current : startSubscription(plan, now);
   return { ...period, status, paymentRef: null };
 }

@@ -5,8 +5,8 @@ import {
   type PartnerSearch,
 } from '../../../core/api/partners';
 import { distanceKm, EARTH_RADIUS_KM } from '../../../core/geo';
+import { presentPartner } from '../../../core/present';
 import { Partner } from '../db/models';
-import { presentPartner } from './present';
 
 /*
  * The index walks the box nearest first, and stops at the limit. A straight

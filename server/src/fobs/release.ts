@@ -1,0 +1,44 @@
+import type { Sequelize } from 'sequelize';
+import { refuse } from '../../../core/refusals';
+import { databaseNow } from '../db/clock';
+import { lockOwner, ROW_LOCK } from '../db/locks';
+import { Fob, Key, Partner } from '../db/models';
+
+/**
+ * Takes a fob off its counter's list and frees its slot. It is no movement,
+ * because no counter saw it. Returns the partner that held it.
+ */
+export function releaseFob(db: Sequelize, code: string): Promise<Partner> {
+  return db.transaction(async (transaction) => {
+    const seen = await Key.findOne({
+      where: { fobCode: code, state: 'at_partner' },
+      transaction,
+    });
+    if (seen) await lockOwner(seen.ownerId, transaction);
+    // During the wait it may have been collected, or its owner deleted.
+    const key = seen && (await Key.findByPk(seen.id, { transaction }));
+    const fob =
+      (await Fob.findByPk(code, { lock: ROW_LOCK, transaction })) ??
+      refuse('fob_unknown', `${code} is not a known fob`);
+    const partnerId =
+      key?.currentPartnerId ??
+      fob.leftAt ??
+      refuse('wrong_state', `${code} is not at any counter`);
+
+    await key?.update(
+      {
+        state: 'with_owner',
+        stateSince: await databaseNow(db, transaction),
+        currentPartnerId: null,
+      },
+      { transaction },
+    );
+    await fob.update({ leftAt: null, leftSince: null }, { transaction });
+
+    const partner = await Partner.findByPk(partnerId, {
+      rejectOnEmpty: true,
+      transaction,
+    });
+    return partner.decrement('held', { transaction });
+  });
+}
