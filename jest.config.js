@@ -12,6 +12,7 @@ const shippedUntranspiled = [
   '@notifee',
   '@react-navigation',
   '@reduxjs',
+  'color[^/]*',
   'immer',
   'lucide-react-native',
   'react-redux',

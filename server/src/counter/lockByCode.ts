@@ -7,7 +7,7 @@ import type { Scene, Shown } from './scene';
  * a wait only locked rows are read afresh, so the verdict rests on nothing
  * else; and the outer query reads the clock once the locks are held.
  */
-const LOCK_AND_READ = /* sql */ `
+export const LOCK_AND_READ = /* sql */ `
   SELECT *, clock_timestamp() AS now FROM (
     SELECT
       code.id                        AS "code.id",

@@ -1,8 +1,9 @@
-import { Op, type Sequelize, type Transaction } from 'sequelize';
+import type { Sequelize, Transaction } from 'sequelize';
 import { refuse } from '../../../core/refusals';
 import { databaseNow } from '../db/clock';
-import { lockOwner, ROW_LOCK } from '../db/locks';
-import { Key, Partner, User } from '../db/models';
+import { ROW_LOCK } from '../db/locks';
+import { Partner, User } from '../db/models';
+import { lockKeyOn } from '../keys/find';
 import type { Attempt } from './attempt';
 import type { Scene } from './scene';
 
@@ -31,18 +32,4 @@ export async function lockByFob(
     visit: { scannedFob: fobCode, partner, now },
     pausedUntil: staff.counterPausedUntil,
   };
-}
-
-async function lockKeyOn(
-  fobCode: string,
-  transaction: Transaction,
-): Promise<Key | null> {
-  const key = await Key.findOne({
-    where: { fobCode, state: { [Op.ne]: 'archived' } },
-    transaction,
-  });
-  if (!key) return null;
-  await lockOwner(key.ownerId, transaction);
-  // Read again: it may have moved, or gone, during the wait.
-  return Key.findByPk(key.id, { transaction });
 }

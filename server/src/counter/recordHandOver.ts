@@ -13,7 +13,7 @@ import type { Attempt } from './attempt';
 import type { Scene, Shown } from './scene';
 
 // One statement, because a round trip costs more than any of its parts.
-const RECORD = /* sql */ `
+export const RECORD = /* sql */ `
   WITH spend_code AS (
     UPDATE access_codes SET status = 'used', used_at = $now WHERE id = $codeId
   ), wake_return_code AS (

@@ -1,7 +1,9 @@
+import { accessRefusal } from '../../../core/api/route';
 import type { Input } from '../../../core/api/routes';
 import { linkRefusal } from '../../../core/keys';
 import { newKeyRefusal } from '../../../core/plans';
 import { enforce } from '../../../core/refusals';
+import { findUser } from '../accounts/users';
 import { ROW_LOCK, type OwnerLock } from '../db/locks';
 import { Fob, Key } from '../db/models';
 import { currentPlan } from '../plans/usage';
@@ -16,6 +18,8 @@ export async function addKey(
   const fob = await Fob.findByPk(fobCode, { lock: ROW_LOCK, transaction });
   enforce(linkRefusal(fob?.status));
   enforce(newKeyRefusal(await currentPlan(lock)));
+  // The operator may have made this account staff while the call waited.
+  enforce(accessRefusal('owner', (await findUser(ownerId, transaction)).role));
 
   const key = await Key.create(
     {

@@ -1,6 +1,6 @@
-import { Op } from 'sequelize';
+import { Op, type Transaction } from 'sequelize';
 import { refuse } from '../../../core/refusals';
-import type { OwnerScope } from '../db/locks';
+import { lockOwner, type OwnerScope } from '../db/locks';
 import { Key } from '../db/models';
 
 type Owner = Pick<OwnerScope, 'ownerId' | 'transaction'>;
@@ -41,4 +41,19 @@ export function liveKeys({ ownerId, transaction }: Owner): Promise<Key[]> {
     order: OLDEST_FIRST,
     transaction,
   });
+}
+
+/** The live key on this fob, if there is one, with its owner locked. */
+export async function lockKeyOn(
+  fobCode: string,
+  transaction: Transaction,
+): Promise<Key | null> {
+  const key = await Key.findOne({
+    where: { fobCode, state: LIVE },
+    transaction,
+  });
+  if (!key) return null;
+  await lockOwner(key.ownerId, transaction);
+  // Read again: it may have moved, or gone, during the wait.
+  return Key.findByPk(key.id, { transaction });
 }
