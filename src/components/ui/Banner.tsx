@@ -57,7 +57,7 @@ export function Banner({
           <Button
             compact
             variant="text"
-            ink={ink}
+            ink={tone === 'neutral' ? undefined : ink}
             style={styles.action}
             {...action}
           />

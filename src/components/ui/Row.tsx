@@ -44,28 +44,31 @@ export function Row({
     <>
       {icon && <IconDisc icon={icon} tone={tone} />}
       <View style={styles.words}>
-        <Text
-          variant={titleVariant}
-          tone={tone === 'danger' ? 'danger' : 'default'}
-        >
-          {title}
-        </Text>
+        <View style={styles.firstLine}>
+          <Text
+            variant={titleVariant}
+            tone={tone === 'danger' ? 'danger' : 'default'}
+            style={styles.words}
+          >
+            {title}
+          </Text>
+          {!!value && (
+            <Text
+              variant="small"
+              tone="secondary"
+              align="right"
+              style={styles.value}
+            >
+              {value}
+            </Text>
+          )}
+        </View>
         {!!subtitle && (
           <Text variant="small" tone="secondary">
             {subtitle}
           </Text>
         )}
       </View>
-      {!!value && (
-        <Text
-          variant="small"
-          tone="secondary"
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      )}
       {trailing}
     </>
   );
@@ -126,7 +129,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   words: { flex: 1 },
-  value: { maxWidth: '40%' },
+  firstLine: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  value: { maxWidth: '55%' },
   detail: {
     flexWrap: 'wrap',
     alignContent: 'center',
