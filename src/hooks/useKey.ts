@@ -9,9 +9,15 @@ export function useKey(keyId: string): Remote<KeyDetail> {
     saved.keys.find(({ id }) => id === keyId),
   );
   const codes = useAppSelector(({ saved }) => saved.codes[keyId]);
-  const data = useMemo(
-    () => key && codes && { ...key, codes: codes.data },
-    [key, codes],
-  );
-  return useSaved({ data, updatedAt: codes?.updatedAt }, useGetKeyQuery(keyId));
+  const archivedAsOf = useAppSelector(({ saved }) => saved.listedAt.archived);
+
+  const shown = useMemo(() => {
+    // An archived key has no active codes, so the list alone tells all of it.
+    if (!key || (!codes && key.state !== 'archived')) return undefined;
+    return {
+      data: { ...key, codes: codes?.data ?? [] },
+      updatedAt: codes?.updatedAt ?? archivedAsOf,
+    };
+  }, [key, codes, archivedAsOf]);
+  return useSaved(shown, useGetKeyQuery(keyId));
 }

@@ -4,7 +4,7 @@ import {
   useListMovementsInfiniteQuery,
   type HistoryFilter,
 } from '../store/api/movements';
-import { filterMovements } from '../store/saved/movements';
+import { readMovements } from '../store/saved/movements';
 import { useSaved, type Remote } from './useRemote';
 import { useAppSelector } from './useStore';
 
@@ -31,9 +31,10 @@ export function useMovements({
   const source = useAppSelector(
     ({ saved }) => (keyId && saved.timelines[keyId]) || saved.history,
   );
+  const keys = useAppSelector(({ saved }) => saved.keys);
   const saved = useMemo(
-    () => filterMovements(source, { keyId, from, to }),
-    [source, keyId, from, to],
+    () => readMovements(source, keys, { keyId, from, to }),
+    [source, keys, keyId, from, to],
   );
 
   const shown = fetched

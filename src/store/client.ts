@@ -32,10 +32,10 @@ function outcomeOf(
 ): Outcome {
   if (status >= 500) return { error: NO_CONNECTION };
   if (status !== route.status) return { error: toFailure(data) };
+  // RTK Query takes undefined for no result at all.
+  if (route.reply.type === 'void') return { data: null };
   // A hotel's Wi-Fi page answers 200 too, and must never pass for an OK.
-  const reply = route.reply.safeParse(
-    route.reply.type === 'void' ? undefined : data,
-  );
+  const reply = route.reply.safeParse(data);
   return reply.success ? { data: reply.data } : { error: NO_CONNECTION };
 }
 

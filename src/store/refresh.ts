@@ -55,7 +55,9 @@ export function saveKeysAhead(listen: Listen): void {
         const stale = [saved.codes[id], saved.timelines[id]].some(
           (part) => !part || Date.now() - part.updatedAt > DETAIL_FRESH_MS,
         );
-        if (moved || stale) await store.dispatch(refreshKey(id));
+        if (!moved && !stale) continue;
+        await store.dispatch(refreshKey(id));
+        if (selectUnanswered(store.getState())) return;
       }
     },
   });

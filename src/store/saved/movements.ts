@@ -1,3 +1,4 @@
+import type { Key } from '../../../core/api/keys';
 import type { MovementPage } from '../../../core/api/movements';
 import type { HistoryFilter } from '../api/movements';
 import type { Dated, SavedMovements } from './state';
@@ -24,21 +25,31 @@ export function extendMovements(
   };
 }
 
-/** Undefined where "no movements" might be untrue, because too few are saved. */
-export function filterMovements(
+/**
+ * The saved movements that pass the filter, under their keys' present labels.
+ * Undefined where "no movements" might be untrue, because too few are saved.
+ */
+export function readMovements(
   saved: SavedMovements | null | undefined,
+  keys: Key[],
   { keyId, from, to }: HistoryFilter,
 ): SavedMovements | undefined {
   if (!saved) return undefined;
   const start = from ? Date.parse(from) : -Infinity;
   const end = to ? Date.parse(to) : Infinity;
+  const labels = new Map(keys.map(({ id, label }) => [id, label]));
 
   const sinceStart = saved.data.filter(({ at }) => Date.parse(at) >= start);
   const hasMore = saved.hasMore && sinceStart.length === saved.data.length;
-  const data = sinceStart.filter(
-    (movement) =>
-      Date.parse(movement.at) < end && (!keyId || movement.keyId === keyId),
-  );
+  const data = sinceStart
+    .filter(
+      (movement) =>
+        Date.parse(movement.at) < end && (!keyId || movement.keyId === keyId),
+    )
+    .map((movement) => ({
+      ...movement,
+      keyLabel: labels.get(movement.keyId) ?? movement.keyLabel,
+    }));
   return hasMore && data.length === 0
     ? undefined
     : { data, hasMore, updatedAt: saved.updatedAt };
