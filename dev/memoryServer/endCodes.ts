@@ -22,8 +22,12 @@ export function revokeWithReturn(store: Store, code: Code): void {
   revokeCodes(store, (each) => each === code || each === dormant);
 }
 
-export function revokeReturnCodes(store: Store, key: Key): void {
-  revokeCodes(store, (code) => code.key === key && code.type === 'return');
+/** The dormant return codes of later guests are left alone. */
+export function revokeLeftoverReturn(store: Store, key: Key): void {
+  revokeCodes(
+    store,
+    (code) => code.key === key && code.type === 'return' && code.listed,
+  );
 }
 
 export function expireCodes(store: Store): void {

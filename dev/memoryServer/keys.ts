@@ -11,7 +11,7 @@ import { newKeyRefusal } from '../../core/plans';
 import { presentCode, presentKey } from '../../core/present';
 import { enforce } from '../../core/refusals';
 import type { Handlers } from './adapter';
-import { revokeCodes, revokeReturnCodes } from './endCodes';
+import { revokeCodes, revokeLeftoverReturn } from './endCodes';
 import { codesOf, findKey, liveKeys } from './find';
 import { currentPlan } from './plans';
 import type { Code, Key, Store } from './store';
@@ -91,7 +91,7 @@ export const keyHandlers: Handlers<
   reclaimKey(store, { session, id }) {
     const key = findKey(store, session.user, id);
     enforce(reclaimRefusal(key.state));
-    revokeReturnCodes(store, key);
+    revokeLeftoverReturn(store, key);
     return enter(store, key, 'with_owner');
   },
 

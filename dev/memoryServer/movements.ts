@@ -3,7 +3,7 @@ import { stateAfter } from '../../core/keys';
 import { arrivesSomewhereNew, handOverNotice } from '../../core/notices';
 import type { StoredPartner } from '../../core/present';
 import type { Handlers } from './adapter';
-import { revokeReturnCodes } from './endCodes';
+import { revokeLeftoverReturn } from './endCodes';
 import { codesOf, dormantReturnOf, findKey } from './find';
 import { notify } from './notifications';
 import { countTransaction } from './plans';
@@ -34,7 +34,7 @@ export function recordHandOver(
     codesOf(store, key, 'active').some(({ type }) => type === 'pickup');
 
   code.status = 'used';
-  if (arriving) revokeReturnCodes(store, key);
+  if (arriving) revokeLeftoverReturn(store, key);
   else wakeReturnCode(store, code);
 
   key.state = stateAfter(code.type);

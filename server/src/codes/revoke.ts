@@ -53,6 +53,17 @@ export function revokeWithReturn(id: string, moment: Moment): Promise<number> {
   );
 }
 
+/**
+ * The return code of a stay that ended without it must not act during a later
+ * one. The dormant return codes of later guests are left alone.
+ */
+export function revokeLeftoverReturn(
+  keyId: string,
+  moment: Moment,
+): Promise<number> {
+  return revokeCodes({ keyId, type: 'return', listed: true }, moment);
+}
+
 export async function revokeCode(lock: OwnerLock, id: string): Promise<Code> {
   const { now, transaction } = lock;
   const code = await findCode(lock, id);

@@ -7,7 +7,7 @@ import {
 } from '../../../core/notices';
 import { subscriptionAt } from '../../../core/subscription';
 import { activeAt } from '../codes/find';
-import { revokeCodes } from '../codes/revoke';
+import { revokeLeftoverReturn } from '../codes/revoke';
 import { AccessCode, Subscription } from '../db/models';
 import type { Attempt } from './attempt';
 import type { Scene, Shown } from './scene';
@@ -65,9 +65,8 @@ export async function recordHandOver(
     await Subscription.update(current, { where, transaction });
   }
 
-  // A return code left over from this stay must not act during a later one.
   if (code.type === 'deposit' && key.dueBackAt) {
-    await revokeCodes({ keyId: key.id, type: 'return' }, { now, transaction });
+    await revokeLeftoverReturn(key.id, { now, transaction });
   }
 
   await db.query(RECORD, {

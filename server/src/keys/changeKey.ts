@@ -6,7 +6,7 @@ import {
   reclaimRefusal,
 } from '../../../core/keys';
 import { enforce } from '../../../core/refusals';
-import { revokeCodes } from '../codes/revoke';
+import { revokeCodes, revokeLeftoverReturn } from '../codes/revoke';
 import type { OwnerLock } from '../db/locks';
 import { Fob, Partner, type Key } from '../db/models';
 import { findKey } from './find';
@@ -31,7 +31,7 @@ export async function reclaimKey(lock: OwnerLock, id: string): Promise<Key> {
   const { now, transaction } = lock;
   const key = await findKey(lock, id);
   enforce(reclaimRefusal(key.state));
-  await revokeCodes({ keyId: id, type: 'return' }, lock);
+  await revokeLeftoverReturn(id, lock);
   return key.update(
     { state: 'with_owner', stateSince: now, dueBackAt: null },
     { transaction },
