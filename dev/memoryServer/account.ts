@@ -38,6 +38,9 @@ function forget(store: Store, user: User): void {
     });
   }
   for (const link of store.links) link.spent ||= link.email === user.email;
+  for (const [payment, payer] of store.payers) {
+    if (payer === user) store.payers.delete(payment);
+  }
   endSessions(store, user);
   store.movements = store.movements.filter(
     ({ code }) => code.key.owner !== user,

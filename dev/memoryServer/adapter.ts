@@ -50,7 +50,7 @@ function findRoute(
 /** Serves the table in core. Like both of its clients, it takes no status for an error. */
 export function createAdapter(store: Store, handlers: Handlers): AxiosAdapter {
   function answer<Name extends RouteName>(
-    request: InternalAxiosRequestConfig<string | undefined>,
+    request: InternalAxiosRequestConfig,
     query: URLSearchParams,
     { name, id }: { name: Name; id: string },
   ): unknown {
@@ -64,7 +64,7 @@ export function createAdapter(store: Store, handlers: Handlers): AxiosAdapter {
     const sent: unknown =
       method === 'get'
         ? Object.fromEntries(query)
-        : JSON.parse(request.data ?? '{}');
+        : JSON.parse(String(request.data ?? '{}'));
     return handlers[name](store, {
       session,
       id,

@@ -10,10 +10,13 @@ import type { Handlers } from './adapter';
 // Unicode's collation ignores case and accents as PostgreSQL's unaccent does, ø and ł included.
 const letters = new Intl.Collator('en', { sensitivity: 'base' });
 
+const unhyphenated = (words: string): string => words.replaceAll('-', ' ');
+
 function startsWith(city: string, typed: string): boolean {
-  return city
-    .split('')
-    .some((_, index) => letters.compare(city.slice(0, index + 1), typed) === 0);
+  const beginnings = city.split('').map((_, last) => city.slice(0, last + 1));
+  return beginnings.some(
+    (each) => letters.compare(unhyphenated(each), unhyphenated(typed)) === 0,
+  );
 }
 
 function search(partners: Partner[], asked: PartnerSearch): Partner[] {
