@@ -23,9 +23,9 @@ import {
 } from '../../components/ui';
 import { placeFailure } from '../../hooks/placeFailure';
 import { useAskToNotify } from '../../hooks/useAskToNotify';
+import { useExit } from '../../hooks/useExit';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useShowFailure } from '../../hooks/useShowFailure';
-import type { ScreenProps } from '../../lib/screenParams';
 import { useAddKeyMutation } from '../../store/api/keys';
 import { NoRoomBanner } from './NoRoomBanner';
 
@@ -38,8 +38,9 @@ const FOB_REFUSALS = {
   fob_retired: 'fobCode',
 } as const;
 
-export function AddKey({ navigation }: ScreenProps<'AddKey'>): ReactElement {
+export function AddKey(): ReactElement {
   const { t } = useTranslation('keys');
+  const exit = useExit();
   const showFailure = useShowFailure();
   const askToNotify = useAskToNotify();
   const [addKey] = useAddKeyMutation();
@@ -55,7 +56,7 @@ export function AddKey({ navigation }: ScreenProps<'AddKey'>): ReactElement {
     try {
       const key = await addKey(values).unwrap();
       guard.release();
-      navigation.replace('KeyDetail', { keyId: key.id });
+      exit.to('KeyDetail', { keyId: key.id });
       // A new key is the free one only when it is its owner's first.
       if (key.isFreeKey) askToNotify();
     } catch (caught) {

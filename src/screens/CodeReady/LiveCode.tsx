@@ -2,6 +2,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Code } from '../../../core/api/codes';
 import type { Key } from '../../../core/api/keys';
 import { sharedMessage } from '../../components/codes/sharedMessage';
@@ -18,6 +19,7 @@ import {
 } from '../../components/ui';
 import type { PlainCode } from '../../hooks/usePlainCode';
 import type { Remote } from '../../hooks/useRemote';
+import { space } from '../../theme';
 import { CodeTag } from './CodeTag';
 import { ReturnCode } from './ReturnCode';
 import { WhereToGo } from './WhereToGo';
@@ -47,19 +49,21 @@ export function LiveCode({
     <Screen
       title={t('ready.title')}
       footer={
-        <>
+        <View style={[styles.buttons, ownErrand && styles.abreast]}>
           <Button
             variant={ownErrand ? 'outline' : 'primary'}
             icon={Share2}
             label={t('ready.share')}
             onPress={() => send(message)}
+            style={styles.button}
           />
           <Button
             variant={ownErrand ? 'primary' : 'text'}
             label={t('common:done')}
             onPress={onDone}
+            style={styles.button}
           />
-        </>
+        </View>
       }
     >
       <OfflineBanner of={remote} />
@@ -79,3 +83,9 @@ export function LiveCode({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: space.sm },
+  abreast: { flexDirection: 'row', flexWrap: 'wrap' },
+  button: { flexGrow: 1, minWidth: '40%' },
+});

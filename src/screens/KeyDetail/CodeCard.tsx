@@ -72,7 +72,11 @@ export function CodeCard({ of: key, code, now }: Props): ReactElement {
       {lockedOut ? (
         <Banner
           tone="danger"
-          message={t('list.lockedOut', { limit })}
+          message={
+            code.failedAttempts >= limit
+              ? t('list.lockedOut', { limit })
+              : t('list.withdrawn')
+          }
           action={replace}
         />
       ) : (

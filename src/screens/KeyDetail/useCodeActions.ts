@@ -41,6 +41,7 @@ export function useCodeActions(
   const [revokeCode, { isLoading: revoking }] = useRevokeCodeMutation();
   const [asking, setAsking] = useState<'replace' | 'revoke' | null>(null);
 
+  const works = code.status === 'active';
   const ids = { keyId: key.id, codeId: code.id };
   const close = (): void => setAsking(null);
   const open = ({ id }: Code): void =>
@@ -71,8 +72,7 @@ export function useCodeActions(
     icon: RefreshCw,
     busy: replacing,
     // Replacing a code that still works turns away whoever holds it.
-    onPress:
-      code.status === 'active' ? () => setAsking('replace') : goAhead.replace,
+    onPress: works ? () => setAsking('replace') : goAhead.replace,
   };
   const revoke = {
     label: t('actions.revoke'),
@@ -88,7 +88,9 @@ export function useCodeActions(
     question: asking && {
       visible: true,
       title: t(`${asking}.title`),
-      body: t(`${asking}.body`, { name: nameOf(code) }),
+      body: works
+        ? t(`${asking}.body`, { name: nameOf(code) })
+        : t('revoke.lockedOut'),
       confirmLabel: t(`actions.${asking}`),
       danger: asking === 'revoke',
       busy: replacing || revoking,

@@ -9,6 +9,7 @@ import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyDetail } from '../../../core/api/keys';
 import type { ConfirmDialog, SheetAction } from '../../components/ui';
+import { useExit } from '../../hooks/useExit';
 import { useShowFailure } from '../../hooks/useShowFailure';
 import { toast } from '../../lib/toast';
 import {
@@ -30,6 +31,7 @@ export function useKeyActions({
 }: KeyDetail): KeyActions {
   const { t } = useTranslation('keys');
   const navigation = useNavigation();
+  const exit = useExit();
   const showFailure = useShowFailure();
   const [reclaimKey, { isLoading: reclaiming }] = useReclaimKeyMutation();
   const [archiveKey, { isLoading: archiving }] = useArchiveKeyMutation();
@@ -47,7 +49,7 @@ export function useKeyActions({
       .unwrap()
       .then(() => {
         toast.success(t('archive.done'));
-        navigation.goBack();
+        exit.back();
       }, showFailure)
       .finally(close);
 

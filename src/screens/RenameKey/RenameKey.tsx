@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { LabelField } from '../../components/keys/LabelField';
 import { DiscardDialog } from '../../components/shell/DiscardDialog';
 import { Button, Screen, submitOnReturn } from '../../components/ui';
 import { placeFailure } from '../../hooks/placeFailure';
+import { useExit } from '../../hooks/useExit';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useShowFailure } from '../../hooks/useShowFailure';
 import type { ScreenProps } from '../../lib/screenParams';
@@ -27,7 +27,7 @@ export function RenameKey({ route }: ScreenProps<'RenameKey'>): ReactElement {
 
 function LabelForm({ of: { id, label } }: { of: Key }): ReactElement {
   const { t } = useTranslation(['keys', 'common']);
-  const navigation = useNavigation();
+  const exit = useExit();
   const showFailure = useShowFailure();
   const [updateKey] = useUpdateKeyMutation();
   const form = useForm({
@@ -41,7 +41,7 @@ function LabelForm({ of: { id, label } }: { of: Key }): ReactElement {
     try {
       await updateKey({ id, ...values }).unwrap();
       guard.release();
-      navigation.goBack();
+      exit.back();
     } catch (caught) {
       if (!placeFailure(caught, form)) showFailure(caught);
     }
