@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { drawFobCode } from '../../../core/fobCode';
 import { startSubscription } from '../../../core/subscription';
+import { SAMPLE_PARTNER } from '../../../dev/memoryServer/operator';
 import { startSession } from '../../../server/src/accounts/sessions';
 import {
   Fob,
@@ -19,17 +20,7 @@ export async function addFob() {
 }
 
 export async function addPartner(values = {}) {
-  const partner = await Partner.create({
-    name: 'Café Aurora',
-    city: 'Lisboa',
-    address: 'Rua das Flores 12',
-    lat: 38.7103,
-    lng: -9.1437,
-    hours: 'Daily 07:30–23:00',
-    timeZone: 'Europe/Lisbon',
-    capacity: 30,
-    ...values,
-  });
+  const partner = await Partner.create({ ...SAMPLE_PARTNER, ...values });
   return partner.get();
 }
 
