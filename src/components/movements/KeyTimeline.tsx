@@ -7,6 +7,7 @@ import { useFailureText } from '../../hooks/useFailureText';
 import { useMovements } from '../../hooks/useMovements';
 import { onPhone } from '../../lib/phoneTime';
 import { Banner, ListCard, LoadingView, Row } from '../ui';
+import { ClockNote } from './ClockNote';
 import { MovementRow } from './MovementRow';
 import { useDayName } from './useDayName';
 
@@ -39,41 +40,44 @@ export function KeyTimeline({ keyId }: { keyId: string }): ReactElement {
   }
 
   return (
-    <ListCard>
-      {data.length === 0 && (
-        <Row
-          icon={History}
-          title={t('timeline.empty')}
-          subtitle={t('timeline.emptyBody')}
-        />
-      )}
-      {data.slice(0, LATEST).map((movement) => {
-        const at = onPhone(movement.at);
-        return (
-          <MovementRow
-            key={movement.id}
-            movement={movement}
-            title={t(`type.${movement.type}`)}
-            when={t('dayAndTime', {
-              day: dayName(at),
-              time: at.toFormat('HH:mm'),
-            })}
+    <>
+      <ListCard>
+        {data.length === 0 && (
+          <Row
+            icon={History}
+            title={t('timeline.empty')}
+            subtitle={t('timeline.emptyBody')}
           />
-        );
-      })}
-      {(hasMore || data.length > LATEST) && (
-        <Row
-          title={t('timeline.more')}
-          titleVariant="smallStrong"
-          onPress={() =>
-            navigation.navigate(
-              'OwnerTabs',
-              { screen: 'History', params: { keyId } },
-              { pop: true },
-            )
-          }
-        />
-      )}
-    </ListCard>
+        )}
+        {data.slice(0, LATEST).map((movement) => {
+          const at = onPhone(movement.at);
+          return (
+            <MovementRow
+              key={movement.id}
+              movement={movement}
+              title={t(`type.${movement.type}`)}
+              when={t('dayAndTime', {
+                day: dayName(at),
+                time: at.toFormat('HH:mm'),
+              })}
+            />
+          );
+        })}
+        {(hasMore || data.length > LATEST) && (
+          <Row
+            title={t('timeline.more')}
+            titleVariant="smallStrong"
+            onPress={() =>
+              navigation.navigate(
+                'OwnerTabs',
+                { screen: 'History', params: { keyId } },
+                { pop: true },
+              )
+            }
+          />
+        )}
+      </ListCard>
+      {data.length > 0 && <ClockNote keyId={keyId} />}
+    </>
   );
 }

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import type { PartnerMapProps } from '../../services/map';
 import { useTheme } from '../../theme';
-import { DistanceRings, ScaleGrid } from './PlotGuides';
-import { layOutPlot, type Box } from './plotLayout';
+import { DistanceRings, PlaceDots, ScaleGrid } from './PlotGuides';
+import type { Box } from './placePins';
+import { layOutPlot } from './plotLayout';
 import { PlotPin } from './PlotPin';
 
 /** The map that needs no provider: each partner in its true direction and at its true distance, north up. */
@@ -31,23 +32,14 @@ export function PartnerPlot({
     >
       {box && layout && (
         <Svg aria-hidden width={box.width} height={box.height}>
-          {layout.clusters.flat().map(({ partner, x, y }) => (
-            <Circle
-              key={partner.id}
-              cx={x}
-              cy={y}
-              r={3}
-              fill={partner.freeSlots > 0 ? colors.accent : colors.outline}
-              fillOpacity={0.55}
-            />
-          ))}
+          <PlaceDots layout={layout} />
           <Guides layout={layout} box={box} />
         </Svg>
       )}
-      {layout?.clusters.map((cluster) => (
+      {layout?.pins.map((pin) => (
         <PlotPin
-          key={cluster[0].partner.id}
-          cluster={cluster}
+          key={pin.places[0].partner.id}
+          pin={pin}
           selectedId={selectedId}
           onSelect={onSelect}
         />

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Path, Text } from 'react-native-svg';
+import { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { fonts, space, useTheme } from '../../theme';
 import type { Spot } from './globe';
 import { PIN } from './PartnerPin';
-import type { Box, PlotLayout } from './plotLayout';
+import type { Box } from './placePins';
+import type { PlotLayout } from './plotLayout';
 import { usePartnerWords } from './usePartnerWords';
 
 interface Props {
@@ -12,7 +13,7 @@ interface Props {
 }
 
 const DASHED = { fill: 'none', strokeOpacity: 0.3, strokeDasharray: '4 4' };
-const LABEL = { width: 44, height: 14 };
+const LABEL = { width: 42, height: 16 };
 
 const upTo = (count: number) =>
   Array.from({ length: Math.floor(count) }, (_, index) => index + 1);
@@ -21,36 +22,45 @@ function Distance({ x, y, km }: Spot & { km: number }): ReactElement {
   const { colors } = useTheme();
   const { distance } = usePartnerWords();
   return (
-    <Text
-      x={x}
-      y={y + 4}
-      fill={colors.accent}
-      fontFamily={fonts.medium}
-      fontSize={12}
-      textAnchor="middle"
-    >
-      {distance(km)}
-    </Text>
+    <G>
+      <Rect
+        {...LABEL}
+        x={x - LABEL.width / 2}
+        y={y - LABEL.height / 2}
+        rx={LABEL.height / 2}
+        fill={colors.accentTint}
+      />
+      <Text
+        x={x}
+        y={y + 4}
+        fill={colors.accent}
+        fontFamily={fonts.medium}
+        fontSize={12}
+        textAnchor="middle"
+      >
+        {distance(km)}
+      </Text>
+    </G>
   );
 }
 
-/** The first spot just outside a ring, going round from the east, that no pin hides. */
+/** The first spot on a ring, going round from the east, that no pin hides. */
 function labelSpot({ layout, box }: Props, radius: number): Spot | undefined {
-  const places = layout.clusters.flat();
+  const tips = layout.pins.map(({ tip }) => tip);
   return upTo(24)
     .map((turn) => ((turn - 1) * Math.PI) / 12)
     .map((angle) => ({
-      x: layout.centre.x + (radius + LABEL.width / 2) * Math.cos(angle),
-      y: layout.centre.y + (radius + LABEL.height) * Math.sin(angle),
+      x: layout.centre.x + radius * Math.cos(angle),
+      y: layout.centre.y + radius * Math.sin(angle),
     }))
     .find(
       ({ x, y }) =>
         Math.min(x, box.width - x) > LABEL.width / 2 + space.xs &&
         Math.min(y, box.height - y) > LABEL.height &&
-        places.every(
-          (place) =>
-            Math.abs(place.x - x) > (PIN.width + LABEL.width) / 2 ||
-            Math.abs(place.y - PIN.height / 2 - y) >
+        tips.every(
+          (tip) =>
+            Math.abs(tip.x - x) > (PIN.width + LABEL.width) / 2 ||
+            Math.abs(tip.y - PIN.height / 2 - y) >
               (PIN.height + LABEL.height) / 2,
         ),
     );
@@ -85,6 +95,31 @@ export function DistanceRings({ layout, box }: Props): ReactElement {
         stroke={colors.card}
         strokeWidth={3}
       />
+    </G>
+  );
+}
+
+/** A dot at each partner's true place, and a line to a pin that had to step aside. */
+export function PlaceDots({ layout }: Pick<Props, 'layout'>): ReactElement {
+  const { colors } = useTheme();
+  const lines = layout.pins.map(
+    ({ tip, places: [{ x, y }] }) => `M${tip.x} ${tip.y - 1}L${x} ${y}`,
+  );
+  return (
+    <G>
+      <Path d={lines.join('')} stroke={colors.accent} strokeWidth={1.5} />
+      {layout.pins
+        .flatMap(({ places }) => places)
+        .map(({ partner, x, y }) => (
+          <Circle
+            key={partner.id}
+            cx={x}
+            cy={y}
+            r={3}
+            fill={partner.freeSlots > 0 ? colors.accent : colors.outline}
+            fillOpacity={0.55}
+          />
+        ))}
     </G>
   );
 }

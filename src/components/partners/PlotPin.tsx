@@ -5,16 +5,16 @@ import type { PartnerMapProps } from '../../services/map';
 import { makeStyles, radius, size, space } from '../../theme';
 import { Text } from '../ui';
 import { PartnerPin, PIN } from './PartnerPin';
-import type { Cluster } from './plotLayout';
+import type { Pin } from './placePins';
 import { usePartnerWords } from './usePartnerWords';
 
 interface Props extends Pick<PartnerMapProps, 'selectedId' | 'onSelect'> {
-  cluster: Cluster;
+  pin: Pin;
 }
 
-/** One pin for a cluster. Pressed again, it moves on to the cluster's next partner. */
+/** Where partners share a pin, each further press moves on to the next of them. */
 export function PlotPin({
-  cluster,
+  pin: { tip, places },
   selectedId,
   onSelect,
 }: Props): ReactElement {
@@ -22,11 +22,12 @@ export function PlotPin({
   const styles = useStyles();
   const { slots } = usePartnerWords();
 
-  const index = cluster.findIndex(({ partner }) => partner.id === selectedId);
+  const index = places.findIndex(({ partner }) => partner.id === selectedId);
   const selected = index >= 0;
-  const { partner, x, y } = cluster[index] ?? cluster[0];
-  const next = cluster[index + 1] ?? cluster[0];
-  const others = cluster.length - 1;
+  const { partner, ...place } = places[index] ?? places[0];
+  const { x, y } = index > 0 ? place : tip;
+  const next = places[index + 1] ?? places[0];
+  const others = places.length - 1;
 
   return (
     <Pressable

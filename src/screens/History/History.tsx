@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ClockNote } from '../../components/movements/ClockNote';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { ChipRow, Screen, screenContent } from '../../components/ui';
 import { useMovements } from '../../hooks/useMovements';
@@ -37,6 +38,7 @@ export function History({
             onChange={(chosen) => navigation.setParams({ period: chosen })}
           />
         </ChipRow>
+        {!!movements.data?.length && <ClockNote keyId={keyId} />}
       </View>
       <MovementList
         // Another filter is another list, which starts at its top.

@@ -35,7 +35,6 @@ export function NoMovements({
   return filtered ? (
     <EmptyView
       icon={SearchX}
-      tone="neutral"
       title={t('noMatch.title')}
       body={t('noMatch.body')}
       action={{

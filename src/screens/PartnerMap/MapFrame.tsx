@@ -4,7 +4,7 @@ import { circleAround } from '../../components/partners/globe';
 import { PartnerPlot } from '../../components/partners/PartnerPlot';
 import { useServices } from '../../services';
 import type { PartnerMapProps } from '../../services/map';
-import { radius, space, usePhoneSize } from '../../theme';
+import { radius, usePhoneSize } from '../../theme';
 import type { Found } from './FoundCount';
 
 export type MapFrameProps = Found &
@@ -29,8 +29,6 @@ export function MapFrame({ query, ...pins }: MapFrameProps): ReactElement {
 const styles = StyleSheet.create({
   frame: {
     overflow: 'hidden',
-    marginHorizontal: space.lg,
-    marginVertical: space.xs,
     borderRadius: radius.card,
   },
 });

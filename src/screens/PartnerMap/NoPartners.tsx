@@ -40,7 +40,6 @@ export function NoPartners({ search }: { search: Search }): ReactElement {
     return (
       <EmptyView
         icon={SearchX}
-        tone="neutral"
         title={t('none.city', { city: query.city })}
         body={t('none.cityBody')}
       />
@@ -51,7 +50,6 @@ export function NoPartners({ search }: { search: Search }): ReactElement {
   return (
     <EmptyView
       icon={MapPinOff}
-      tone="neutral"
       title={t('none.near', { distance: distance(query.radius) })}
       body={t(wider ? 'none.nearBody' : 'none.furthestBody')}
       action={

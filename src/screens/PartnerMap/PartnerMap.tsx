@@ -80,7 +80,7 @@ export function PartnerMap({
         <PartnerResults
           query={search.query}
           partners={partners}
-          forKey={key}
+          homeId={homeId}
           selectedId={selected.id}
           onSelect={setPickedId}
         />

@@ -1,21 +1,27 @@
-import Store from 'lucide-react-native/icons/store';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import type { Key } from '../../../core/api/keys';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { PartnerCard } from '../../components/partners/PartnerCard';
-import { Note, screenContent } from '../../components/ui';
+import { screenContent } from '../../components/ui';
 import { space, useReducedMotion } from '../../theme';
 import { FoundCount } from './FoundCount';
 import { MapFrame, type MapFrameProps } from './MapFrame';
 import { useKeyboardOpen } from './useKeyboardOpen';
 
 interface Props extends MapFrameProps {
-  forKey: Key | undefined;
+  homeId: string | undefined;
 }
 
-/** The map stays put above the list, so that a pin and its row are seen together. */
-export function PartnerResults({ forKey, ...map }: Props): ReactElement {
+/** The least window height, at the normal text size, that leaves the list room below a map. */
+const ROOM_FOR_BOTH = 560;
+
+/** Given room, the map stays put above the list, so that a pin and its row are seen together. */
+export function PartnerResults({ homeId, ...map }: Props): ReactElement {
   const { query, partners, selectedId, onSelect } = map;
   const { t } = useTranslation('partners');
   const animated = !useReducedMotion();
@@ -23,7 +29,8 @@ export function PartnerResults({ forKey, ...map }: Props): ReactElement {
   const list = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const rows = useRef(new Map<string, View | null>());
-  const holder = forKey?.currentPartner;
+  const { height, fontScale } = useWindowDimensions();
+  const pinned = height / fontScale >= ROOM_FOR_BOTH;
 
   function selectPin(partnerId: string): void {
     onSelect(partnerId);
@@ -36,15 +43,17 @@ export function PartnerResults({ forKey, ...map }: Props): ReactElement {
     });
   }
 
+  const frame = !keyboardOpen && <MapFrame {...map} onSelect={selectPin} />;
   return (
     <>
-      {!keyboardOpen && <MapFrame {...map} onSelect={selectPin} />}
+      {pinned && <View style={styles.pinned}>{frame}</View>}
       <ScrollView
         ref={list}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       >
         <View ref={content} collapsable={false} style={screenContent}>
+          {!pinned && frame}
           <FoundCount query={query} partners={partners} />
           <View role="radiogroup" aria-label={t('list')} style={styles.rows}>
             {partners.map((partner) => (
@@ -56,7 +65,7 @@ export function PartnerResults({ forKey, ...map }: Props): ReactElement {
                 <PartnerCard
                   partner={partner}
                   selected={partner.id === selectedId}
-                  home={partner.id === forKey?.homePartner?.id}
+                  home={partner.id === homeId}
                   onSelect={onSelect}
                 />
               </View>
@@ -64,16 +73,11 @@ export function PartnerResults({ forKey, ...map }: Props): ReactElement {
           </View>
         </View>
       </ScrollView>
-      {holder && holder.id !== selectedId && (
-        <View style={styles.note}>
-          <Note icon={Store}>{t('staysAt', { name: holder.name })}</Note>
-        </View>
-      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  pinned: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   rows: { gap: space.sm },
-  note: { paddingHorizontal: space.lg, paddingTop: space.sm },
 });

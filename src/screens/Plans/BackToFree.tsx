@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Plan } from '../../../core/api/plans';
 import { PLANS } from '../../../core/plans';
 import { ConfirmDialog, ListCard, Row, Text } from '../../components/ui';
+import { useKeys } from '../../hooks/useKeys';
 import { useShowFailure } from '../../hooks/useShowFailure';
 import { formatDay, onPhone } from '../../lib/phoneTime';
 import { toast } from '../../lib/toast';
@@ -19,6 +20,7 @@ interface Props {
 /** The way off a paid plan. */
 export function BackToFree({ current, onChanged }: Props): ReactElement {
   const { t } = useTranslation('plans');
+  const { data: keys } = useKeys();
   const { billing } = useServices();
   const showFailure = useShowFailure();
   const [choosePlan, { isLoading }] = useChoosePlanMutation();
@@ -63,7 +65,9 @@ export function BackToFree({ current, onChanged }: Props): ReactElement {
         onCancel={() => setAsking(false)}
       >
         {billing && <Text tone="secondary">{t('free.store', { plan })}</Text>}
-        {current.keysUsed > keyLimit && <FewerKeysWarning limit={keyLimit} />}
+        {current.keysUsed > keyLimit && (
+          <FewerKeysWarning keys={keys} limit={keyLimit} />
+        )}
       </ConfirmDialog>
     </>
   );

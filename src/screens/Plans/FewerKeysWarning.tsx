@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Key } from '../../../core/api/keys';
 import { Banner } from '../../components/ui';
-import { useKeys } from '../../hooks/useKeys';
+
+interface Props {
+  /** Oldest first. */
+  keys: Key[] | undefined;
+  limit: number;
+}
 
 /** Names the keys that would still get new codes on a smaller plan. */
-export function FewerKeysWarning({ limit }: { limit: number }): ReactElement {
+export function FewerKeysWarning({ keys, limit }: Props): ReactElement {
   const { t } = useTranslation('plans');
-  const { data: keys } = useKeys();
   const warning = t('fewerKeys.warning', { count: limit });
   if (!keys) return <Banner tone="warning" message={warning} />;
 

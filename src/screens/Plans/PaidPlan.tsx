@@ -4,6 +4,7 @@ import type { PaidPlanName, Plan } from '../../../core/api/plans';
 import { PLANS } from '../../../core/plans';
 import { PlanCard } from '../../components/plans/PlanCard';
 import { Button, ConfirmDialog } from '../../components/ui';
+import { useKeys } from '../../hooks/useKeys';
 import type { PlanOffer } from '../../services/billing';
 import { FewerKeysWarning } from './FewerKeysWarning';
 import type { Checkout } from './useCheckout';
@@ -24,6 +25,7 @@ export function PaidPlan({
   offline,
 }: Props): ReactElement {
   const { t } = useTranslation('plans');
+  const { data: keys } = useKeys();
   const [warning, setWarning] = useState(false);
   const { title: plan, keyLimit: limit } = PLANS[name];
   const mine = name === current.plan;
@@ -69,7 +71,7 @@ export function PaidPlan({
         onConfirm={subscribe}
         onCancel={() => setWarning(false)}
       >
-        <FewerKeysWarning limit={limit} />
+        <FewerKeysWarning keys={keys} limit={limit} />
       </ConfirmDialog>
     </>
   );

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { PAID_PLANS, type Plan } from '../../../core/api/plans';
 import { PLANS } from '../../../core/plans';
 import { UsageCard } from '../../components/plans/UsageCard';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import {
   Banner,
+  Button,
   ErrorView,
   LoadingView,
   Screen,
@@ -18,8 +20,8 @@ import type { ScreenProps } from '../../lib/screenParams';
 import { toast } from '../../lib/toast';
 import { useGetPlanQuery } from '../../store/api/plans';
 import { BackToFree } from './BackToFree';
-import { CheckoutFooter } from './CheckoutFooter';
 import { PaidPlan } from './PaidPlan';
+import { SetbackBanner } from './SetbackBanner';
 import { useCheckout } from './useCheckout';
 import { useOffers } from './useOffers';
 
@@ -42,13 +44,31 @@ export function Plans({
 
   const checkout = useCheckout(plan, onChanged);
   const obstacle = reason ?? (plan?.status === 'past_due' && t('pastDue'));
+  const restore = checkout && (
+    <Button
+      label={t('restore')}
+      variant={checkout.unreported ? 'primary' : 'text'}
+      busy={checkout.busyWith === 'restore'}
+      disabled={!!checkout.busyWith && checkout.busyWith !== 'restore'}
+      onPress={checkout.restore}
+      style={styles.restore}
+    />
+  );
 
   return (
     <Screen
       title={t('title')}
       onRefresh={remote.refresh}
       refreshing={remote.refreshing}
-      footer={plan && checkout && <CheckoutFooter checkout={checkout} />}
+      // Pinned, so that a purchase's outcome is seen however far the page has scrolled.
+      footer={
+        checkout?.setback && (
+          <>
+            <SetbackBanner {...checkout.setback} />
+            {checkout.unreported && restore}
+          </>
+        )
+      }
     >
       {!!obstacle && <Banner tone="danger" message={obstacle} />}
       <OfflineBanner of={remote} />
@@ -88,8 +108,11 @@ export function Plans({
           <Text variant="small" tone="secondary">
             {t('smallPrint')}
           </Text>
+          {!checkout?.unreported && restore}
         </>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ restore: { marginTop: 'auto' } });

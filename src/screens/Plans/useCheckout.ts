@@ -80,11 +80,12 @@ export function useCheckout(
 
   async function run(task: Task, work: Promise<Plan | Setback>): Promise<void> {
     setBusyWith(task);
-    setSetback(null);
+    if (!unreported) setSetback(null);
     const result = await work;
     setBusyWith(null);
-    if ('kind' in result) setSetback(result);
-    else onChanged(result);
+    if ('kind' in result) return setSetback(result);
+    setSetback(null);
+    onChanged(result);
   }
 
   return (
