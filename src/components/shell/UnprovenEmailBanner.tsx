@@ -14,7 +14,7 @@ export function UnprovenEmailBanner(): ReactNode {
 
   return (
     <Banner
-      tone="neutral"
+      tone="accent"
       icon={Mail}
       title={t('unproven.title')}
       message={t('unproven.message', { email })}
