@@ -1,9 +1,9 @@
 import type { Logger } from 'pino';
 import type { Sequelize } from 'sequelize';
 import type { RandomInt } from '../../core/characters';
+import type { ReceiptVerifier } from '../../core/subscription';
 import type { CodeHasher } from './codes/hasher';
 import type { Mailer } from './mail/mailer';
-import type { ReceiptVerifier } from './plans/receiptVerifier';
 import type { Settings } from './settings';
 
 /** What routes and jobs work with. */

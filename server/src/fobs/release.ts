@@ -1,8 +1,9 @@
 import type { Sequelize } from 'sequelize';
 import { refuse } from '../../../core/refusals';
 import { databaseNow } from '../db/clock';
-import { lockOwner, ROW_LOCK } from '../db/locks';
-import { Fob, Key, Partner } from '../db/models';
+import { ROW_LOCK } from '../db/locks';
+import { Fob, Partner } from '../db/models';
+import { lockKeyOn } from '../keys/find';
 
 /**
  * Takes a fob off its counter's list and frees its slot. It is no movement,
@@ -10,13 +11,7 @@ import { Fob, Key, Partner } from '../db/models';
  */
 export function releaseFob(db: Sequelize, code: string): Promise<Partner> {
   return db.transaction(async (transaction) => {
-    const seen = await Key.findOne({
-      where: { fobCode: code, state: 'at_partner' },
-      transaction,
-    });
-    if (seen) await lockOwner(seen.ownerId, transaction);
-    // During the wait it may have been collected, or its owner deleted.
-    const key = seen && (await Key.findByPk(seen.id, { transaction }));
+    const key = await lockKeyOn(code, transaction);
     const fob =
       (await Fob.findByPk(code, { lock: ROW_LOCK, transaction })) ??
       refuse('fob_unknown', `${code} is not a known fob`);

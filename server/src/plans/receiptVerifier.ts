@@ -1,1 +1,0 @@
-export type { ReceiptVerifier } from '../../../core/subscription';
