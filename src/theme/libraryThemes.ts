@@ -11,13 +11,18 @@ import { fonts } from './typography';
 const only = (fontFamily: string) =>
   ({ fontFamily, fontWeight: 'normal' }) as const;
 
+const materialScale = configureFonts({
+  config: { ...only(fonts.medium), letterSpacing: 0 },
+});
+
+// The calendar sets its days in `bodySmall`, which at 12 is too slight to tap.
+const paperFonts = { ...materialScale, bodySmall: materialScale.bodyMedium };
+
 /** Names every colour, so that none of Material's purple is left to show. */
 export function paperTheme(colors: Colors, dark: boolean): MD3Theme {
   return {
     ...(dark ? MD3DarkTheme : MD3LightTheme),
-    fonts: configureFonts({
-      config: { ...only(fonts.medium), letterSpacing: 0 },
-    }),
+    fonts: paperFonts,
     colors: {
       primary: colors.accent,
       onPrimary: colors.onAccent,

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { useTheme } from '../../theme';
 import { Row } from './Row';
 import { Sheet, type SheetProps } from './Sheet';
@@ -25,26 +26,28 @@ export function ActionSheet({
   const { colors } = useTheme();
   return (
     <Sheet {...sheet}>
-      {actions.map(
-        ({ id, label, icon, subtitle, danger, selected, onPress }) => (
-          <Row
-            key={id ?? label}
-            role={selected === undefined ? 'button' : 'radio'}
-            aria-checked={selected}
-            title={label}
-            subtitle={subtitle}
-            icon={icon}
-            tone={danger ? 'danger' : 'neutral'}
-            trailing={
-              selected ? <Check size={20} color={colors.accent} /> : null
-            }
-            onPress={() => {
-              sheet.onDismiss();
-              onPress();
-            }}
-          />
-        ),
-      )}
+      <ScrollView alwaysBounceVertical={false}>
+        {actions.map(
+          ({ id, label, icon, subtitle, danger, selected, onPress }) => (
+            <Row
+              key={id ?? label}
+              role={selected === undefined ? 'button' : 'radio'}
+              aria-checked={selected}
+              title={label}
+              subtitle={subtitle}
+              icon={icon}
+              tone={danger ? 'danger' : 'neutral'}
+              trailing={
+                selected ? <Check size={20} color={colors.accent} /> : null
+              }
+              onPress={() => {
+                sheet.onDismiss();
+                onPress();
+              }}
+            />
+          ),
+        )}
+      </ScrollView>
     </Sheet>
   );
 }

@@ -2,18 +2,16 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { DateTime } from 'luxon';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { TimePickerModal } from 'react-native-paper-dates';
+import { StyleSheet } from 'react-native';
 import type { WallClock } from '../../../core/partnerTime';
+import { formatTimeOfDay } from '../../lib/timeOfDay';
 import { radius, space, useTheme } from '../../theme';
+import { ClockPicker } from './ClockPicker';
 import { DayPicker } from './DayPicker';
-import { PICKER_LOCALE, type Day } from './days';
+import type { Day } from './days';
 import { Field, type FieldProps } from './Field';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** The clock face needs this much. A narrower phone types the time. */
-const CLOCK_FACE_WIDTH = 328;
 
 interface Props extends FieldProps {
   value: WallClock;
@@ -32,13 +30,12 @@ export function DateTimeField({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
   const [picking, setPicking] = useState<'day' | 'time' | null>(null);
 
   const { label } = field;
   const shown = DateTime.fromObject(value, { zone: 'utc', locale: 'en-US' });
   const day = shown.toFormat('ccc d LLL');
-  const time = shown.toFormat('HH:mm');
+  const time = formatTimeOfDay(value);
 
   const close = (): void => setPicking(null);
   function pick(part: Partial<WallClock>): void {
@@ -75,20 +72,10 @@ export function DateTimeField({
         />
       )}
       {picking === 'time' && (
-        <TimePickerModal
-          visible
-          use24HourClock
-          locale={PICKER_LOCALE}
-          animationType="fade"
-          defaultInputType={width < CLOCK_FACE_WIDTH ? 'keyboard' : 'picker'}
+        <ClockPicker
           label={label}
-          cancelLabel={t('cancel')}
-          confirmLabel={t('done')}
-          hours={value.hour}
-          minutes={value.minute}
-          onConfirm={({ hours, minutes }) =>
-            pick({ hour: hours % 24, minute: minutes })
-          }
+          value={value}
+          onConfirm={pick}
           onDismiss={close}
         />
       )}

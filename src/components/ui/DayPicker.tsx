@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { DatePickerModal } from 'react-native-paper-dates';
-import { CALENDAR, fromPickerDate, toPickerDate, type Day } from './days';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Calendar } from 'react-native-paper-dates';
+import { fromPickerDate, PICKER_LOCALE, toPickerDate, type Day } from './days';
+import { Sheet } from './Sheet';
 
 interface Props {
   label: string;
@@ -12,7 +13,7 @@ interface Props {
   onDismiss: () => void;
 }
 
-/** A calendar that is open for as long as it is mounted. */
+/** A month in a sheet. One tap chooses a day. */
 export function DayPicker({
   label,
   value,
@@ -21,26 +22,23 @@ export function DayPicker({
   onConfirm,
   onDismiss,
 }: Props): ReactElement {
-  const { t } = useTranslation();
-  // The picker drops a half-made choice whenever it is handed new Date objects.
-  const [dates] = useState(() => ({
-    date: toPickerDate(value),
-    validRange: {
-      startDate: minDay && toPickerDate(minDay),
-      endDate: maxDay && toPickerDate(maxDay),
-    },
-  }));
   return (
-    <DatePickerModal
-      {...CALENDAR}
-      {...dates}
-      mode="single"
-      label={label}
-      saveLabel={t('done')}
-      onConfirm={({ date }) =>
-        date ? onConfirm(fromPickerDate(date)) : onDismiss()
-      }
-      onDismiss={onDismiss}
-    />
+    <Sheet visible title={label} onDismiss={onDismiss}>
+      <View style={styles.sixWeeks}>
+        <Calendar
+          startWeekOnMonday
+          mode="single"
+          locale={PICKER_LOCALE}
+          date={toPickerDate(value)}
+          validRange={{
+            startDate: minDay && toPickerDate(minDay),
+            endDate: maxDay && toPickerDate(maxDay),
+          }}
+          onChange={({ date }) => date && onConfirm(fromPickerDate(date))}
+        />
+      </View>
+    </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ sixWeeks: { height: 424 } });

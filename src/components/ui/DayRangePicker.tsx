@@ -1,13 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DatePickerModal } from 'react-native-paper-dates';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Calendar } from 'react-native-paper-dates';
+import { space } from '../../theme';
+import { Button } from './Button';
 import {
-  CALENDAR,
   fromPickerDate,
+  PICKER_LOCALE,
   toPickerDate,
   type Day,
   type DayRange,
 } from './days';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
 
 interface Props {
   value: DayRange | null;
@@ -17,6 +22,7 @@ interface Props {
   onDismiss: () => void;
 }
 
+/** Each opening starts again from `value`. */
 export function DayRangePicker({
   visible,
   ...props
@@ -31,30 +37,50 @@ function OpenPicker({
   onDismiss,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  // The picker drops a half-made choice whenever it is handed new Date objects.
-  const [dates] = useState(() => ({
+  const { width } = useWindowDimensions();
+  const [{ startDate, endDate }, setDates] = useState({
     startDate: value ? toPickerDate(value.first) : undefined,
     endDate: value ? toPickerDate(value.last) : undefined,
-    validRange: { endDate: maxDay && toPickerDate(maxDay) },
-  }));
+  });
+
+  function confirm(): void {
+    if (!startDate) return;
+    onConfirm({
+      first: fromPickerDate(startDate),
+      last: fromPickerDate(endDate ?? startDate),
+    });
+  }
+
   return (
-    <DatePickerModal
-      {...CALENDAR}
-      {...dates}
-      mode="range"
-      label={t('dates.range')}
-      startLabel={t('dates.first')}
-      endLabel={t('dates.last')}
-      saveLabel={t('done')}
+    <Sheet
+      visible
+      title={t('dates.range')}
       onDismiss={onDismiss}
-      onConfirm={({ startDate, endDate }) =>
-        startDate
-          ? onConfirm({
-              first: fromPickerDate(startDate),
-              last: fromPickerDate(endDate ?? startDate),
-            })
-          : onDismiss()
+      footer={
+        <Button label={t('done')} disabled={!startDate} onPress={confirm} />
       }
-    />
+    >
+      <Text variant="small" tone="secondary" style={styles.hint}>
+        {t('dates.rangeHint')}
+      </Text>
+      <View style={styles.months}>
+        <Calendar
+          // Its months keep the width that they were first given.
+          key={width}
+          startWeekOnMonday
+          mode="range"
+          locale={PICKER_LOCALE}
+          startDate={startDate}
+          endDate={endDate}
+          validRange={{ endDate: maxDay && toPickerDate(maxDay) }}
+          onChange={setDates}
+        />
+      </View>
+    </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: space.lg },
+  months: { height: 480, flexShrink: 1, overflow: 'hidden' },
+});

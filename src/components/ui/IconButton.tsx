@@ -12,7 +12,6 @@ interface Props {
   onPress: () => unknown;
   /** Draws the icon on a tinted disc. */
   tone?: Tone;
-  disabled?: boolean;
 }
 
 export function IconButton({
@@ -20,16 +19,10 @@ export function IconButton({
   label,
   onPress,
   tone,
-  disabled,
 }: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      disabled={disabled}
-      style={[styles.button, disabled && styles.disabled]}
-    >
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       {tone ? (
         <IconDisc icon={Icon} tone={tone} />
       ) : (
@@ -47,5 +40,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  disabled: { opacity: 0.4 },
 });

@@ -17,7 +17,7 @@ function Door({ transform }: { transform: string }): ReactElement {
   );
 }
 
-export function Mark({ size = 64 }: { size?: number }): ReactElement {
+export function Mark({ size }: { size: number }): ReactElement {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 64 64">

@@ -24,7 +24,6 @@ interface RowProps extends AccessibilityProps {
   /** Left out, a row that can be pressed ends in a chevron. */
   trailing?: ReactNode;
   onPress?: () => unknown;
-  disabled?: boolean;
 }
 
 export function Row({
@@ -36,7 +35,6 @@ export function Row({
   value,
   trailing,
   onPress,
-  disabled,
   ...access
 }: RowProps): ReactElement {
   const { colors } = useTheme();
@@ -81,12 +79,7 @@ export function Row({
     );
   }
   return (
-    <Touchable
-      onPress={onPress}
-      disabled={disabled}
-      style={styles.row}
-      {...access}
-    >
+    <Touchable onPress={onPress} style={styles.row} {...access}>
       {content}
       {trailing === undefined && (
         <ChevronRight size={18} color={colors.textSecondary} />

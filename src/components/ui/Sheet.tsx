@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radius, space } from '../../theme';
@@ -13,12 +13,17 @@ export interface SheetProps {
   visible: boolean;
   title: string;
   onDismiss: () => void;
+  /** Beside the button that closes it. */
+  headerAction?: ReactNode;
+  footer?: ReactNode;
 }
 
 export function Sheet({
   visible,
   title,
   onDismiss,
+  headerAction,
+  footer,
   children,
 }: PropsWithChildren<SheetProps>): ReactElement | null {
   const { t } = useTranslation();
@@ -28,35 +33,46 @@ export function Sheet({
   if (!visible) return null;
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        style={styles.place}
-        contentContainerStyle={styles.sheet}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={styles.fill}
       >
-        <View role="dialog" aria-modal aria-label={title} style={styles.body}>
-          <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon={X} label={t('close')} onPress={onDismiss} />
-          </View>
-          <ScrollView
-            alwaysBounceVertical={false}
-            contentContainerStyle={{ paddingBottom: bottom + space.md }}
+        <View style={styles.fill}>
+          <Modal
+            visible
+            onDismiss={onDismiss}
+            style={styles.place}
+            contentContainerStyle={styles.sheet}
           >
-            {children}
-          </ScrollView>
+            <View
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              style={[styles.body, { paddingBottom: bottom + space.md }]}
+            >
+              <View style={styles.header}>
+                <Text role="heading" variant="heading" style={styles.fill}>
+                  {title}
+                </Text>
+                {headerAction}
+                <IconButton icon={X} label={t('close')} onPress={onDismiss} />
+              </View>
+              {children}
+              {!!footer && <View style={styles.footer}>{footer}</View>}
+            </View>
+          </Modal>
         </View>
-      </Modal>
+      </KeyboardAvoidingView>
     </Portal>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  fill: { flex: 1 },
   place: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
-    maxHeight: '85%',
+    maxHeight: '95%',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
@@ -68,5 +84,5 @@ const useStyles = makeStyles(({ colors }) => ({
     padding: space.sm,
     paddingLeft: space.lg,
   },
-  title: { flex: 1 },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.lg },
 }));

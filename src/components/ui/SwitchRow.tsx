@@ -8,7 +8,6 @@ interface Props {
   subtitle?: string;
   value: boolean;
   onChange: (value: boolean) => unknown;
-  disabled?: boolean;
 }
 
 /** The whole row is the switch: one large target, and one stop for a screen reader. */
@@ -23,13 +22,7 @@ export function SwitchRow({ value, onChange, ...row }: Props): ReactElement {
       accessibilityHint={row.subtitle}
       onPress={() => onChange(!value)}
       trailing={
-        <View
-          style={[
-            styles.track,
-            value && styles.trackOn,
-            row.disabled && styles.disabled,
-          ]}
-        >
+        <View style={[styles.track, value && styles.trackOn]}>
           <View style={[styles.thumb, value && styles.thumbOn]} />
         </View>
       }
@@ -61,5 +54,4 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.outline,
   },
   thumbOn: { width: 22, height: 22, backgroundColor: colors.onAccent },
-  disabled: { opacity: 0.5 },
 }));

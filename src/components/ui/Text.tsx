@@ -9,7 +9,6 @@ const INKS = {
   accent: 'accent',
   warning: 'warning',
   danger: 'danger',
-  onAccent: 'onAccent',
   onBrass: 'onBrass',
 } as const;
 

@@ -13,14 +13,6 @@ export interface DayRange {
 export const PICKER_LOCALE = 'en-GB';
 registerTranslation(PICKER_LOCALE, enGB);
 
-/** What every calendar of the app has in common. */
-export const CALENDAR = {
-  visible: true,
-  locale: PICKER_LOCALE,
-  animationType: 'fade',
-  startWeekOnMonday: true,
-} as const;
-
 // The pickers speak in the phone's own dates. Noon exists on every day there.
 export function toPickerDate({ year, month, day }: Day): Date {
   return new Date(year, month - 1, day, 12);
