@@ -3,11 +3,12 @@ import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Key } from '../../../core/api/keys';
+import { partnerFor } from '../../../core/codes';
 import { useAppSelector } from '../../hooks/useStore';
 import { Note } from '../ui';
 
-function isOnAnotherClock({ currentPartner, homePartner }: Key): boolean {
-  const partner = currentPartner ?? homePartner;
+function isOnAnotherClock(key: Key): boolean {
+  const partner = partnerFor(key);
   const now = DateTime.now();
   return !!partner && now.setZone(partner.timeZone).offset !== now.offset;
 }

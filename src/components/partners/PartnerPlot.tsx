@@ -20,7 +20,7 @@ export function PartnerPlot({
   const { t } = useTranslation('partners');
   const { colors } = useTheme();
   const [box, setBox] = useState<Box | null>(null);
-  const layout = box && layOutPlot({ centre, partners }, box);
+  const layout = box && layOutPlot({ centre, centredOnUser, partners }, box);
   const Guides = centredOnUser ? DistanceRings : ScaleGrid;
 
   return (
@@ -32,8 +32,8 @@ export function PartnerPlot({
     >
       {box && layout && (
         <Svg aria-hidden width={box.width} height={box.height}>
-          <PlaceDots layout={layout} />
           <Guides layout={layout} box={box} />
+          <PlaceDots layout={layout} />
         </Svg>
       )}
       {layout?.pins.map((pin) => (

@@ -33,13 +33,21 @@ const STEPS_ASIDE = [0, -8, -16, -24]
   )
   .sort((a, b) => between(a, ON_THE_SPOT) - between(b, ON_THE_SPOT));
 
-/** Gives pins to the earlier places first. No two pins' touch targets overlap. */
-export function placePins(places: Place[], box: Box): Pin[] {
+const hides = (tip: Spot, spot: Spot) =>
+  between({ x: tip.x, y: tip.y - PIN.height + PIN.width / 2 }, spot) <
+  PIN.width * 0.75;
+
+/**
+ * Gives pins to the earlier places first. No two pins' touch targets overlap,
+ * and only the first pin may hide the user's dot.
+ */
+export function placePins(places: Place[], box: Box, user: Spot | null): Pin[] {
   const steps = places.length > CROWD ? [ON_THE_SPOT] : STEPS_ASIDE;
   const pins: Pin[] = [];
   const isFree = ({ x, y }: Spot) =>
     y >= PIN.height &&
     Math.min(x, box.width - x) >= size.target / 2 &&
+    !(user && pins.length > 0 && hides({ x, y }, user)) &&
     pins.every(
       ({ tip }) =>
         Math.max(Math.abs(tip.x - x), Math.abs(tip.y - y)) >= size.target,

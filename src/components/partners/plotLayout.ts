@@ -26,7 +26,11 @@ function roundUp(value: number): number {
 
 /** Zooms in as far as it can with the centre and every pin inside `box`. */
 export function layOutPlot(
-  { centre, partners }: Pick<PartnerMapProps, 'centre' | 'partners'>,
+  {
+    centre,
+    centredOnUser,
+    partners,
+  }: Pick<PartnerMapProps, 'centre' | 'centredOnUser' | 'partners'>,
   box: Box,
 ): PlotLayout {
   const flat = partners.map((partner) => ({
@@ -55,6 +59,7 @@ export function layOutPlot(
         y: origin.y + y * perKm,
       })),
       box,
+      centredOnUser ? origin : null,
     ),
   };
 }

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Partner } from '../../../core/api/partners';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { Button, IconButton, Screen, screenContent } from '../../components/ui';
+import { useExit } from '../../hooks/useExit';
 import { useKey } from '../../hooks/useKey';
 import { useShowFailure } from '../../hooks/useShowFailure';
 import type { ScreenProps } from '../../lib/screenParams';
@@ -17,12 +18,10 @@ import { PartnerResults } from './PartnerResults';
 import { SearchControls } from './SearchControls';
 import { usePartnerSearch } from './usePartnerSearch';
 
-export function PartnerMap({
-  navigation,
-  route,
-}: ScreenProps<'PartnerMap'>): ReactElement {
+export function PartnerMap({ route }: ScreenProps<'PartnerMap'>): ReactElement {
   const { keyId } = route.params;
   const { t } = useTranslation('partners');
+  const exit = useExit();
   const showFailure = useShowFailure();
   const { data: key } = useKey(keyId);
   const [updateKey, { isLoading: saving }] = useUpdateKeyMutation();
@@ -43,7 +42,7 @@ export function PartnerMap({
         await updateKey({ id: keyId, homePartnerId: id }).unwrap();
         toast.success(t('chosen', { name }));
       }
-      if (navigation.isFocused()) navigation.goBack();
+      exit.back();
     } catch (caught) {
       showFailure(caught);
     }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PAID_PLANS, type Plan } from '../../../core/api/plans';
 import { PLANS } from '../../../core/plans';
 import { UsageCard } from '../../components/plans/UsageCard';
@@ -14,22 +14,22 @@ import {
   SectionTitle,
   Text,
 } from '../../components/ui';
+import { useExit } from '../../hooks/useExit';
 import { useFailureText } from '../../hooks/useFailureText';
 import { useRemote } from '../../hooks/useRemote';
 import type { ScreenProps } from '../../lib/screenParams';
 import { toast } from '../../lib/toast';
 import { useGetPlanQuery } from '../../store/api/plans';
+import { space } from '../../theme';
 import { BackToFree } from './BackToFree';
 import { PaidPlan } from './PaidPlan';
 import { SetbackBanner } from './SetbackBanner';
 import { useCheckout } from './useCheckout';
 import { useOffers } from './useOffers';
 
-export function Plans({
-  navigation,
-  route,
-}: ScreenProps<'Plans'>): ReactElement {
+export function Plans({ route }: ScreenProps<'Plans'>): ReactElement {
   const { t } = useTranslation(['plans', 'common']);
+  const exit = useExit();
   const textOf = useFailureText();
   const reason = route.params?.reason;
   const remote = useRemote(useGetPlanQuery());
@@ -39,7 +39,7 @@ export function Plans({
   function onChanged(changed: Plan): void {
     toast.success(t('nowOn', { plan: PLANS[changed.plan].title }));
     // The form that was refused waits beneath, with what was typed into it.
-    if (reason && navigation.isFocused()) navigation.goBack();
+    if (reason) exit.back();
   }
 
   const checkout = useCheckout(plan, onChanged);
@@ -48,10 +48,10 @@ export function Plans({
     <Button
       label={t('restore')}
       variant={checkout.unreported ? 'primary' : 'text'}
+      compact={!checkout.unreported}
       busy={checkout.busyWith === 'restore'}
       disabled={!!checkout.busyWith && checkout.busyWith !== 'restore'}
       onPress={checkout.restore}
-      style={styles.restore}
     />
   );
 
@@ -83,7 +83,12 @@ export function Plans({
       {plan && (
         <>
           <UsageCard plan={plan} offer={offers.of(plan.plan)} />
-          <SectionTitle>{t(checkout ? 'choose' : 'compare')}</SectionTitle>
+          <View style={styles.heading}>
+            <SectionTitle>{t(checkout ? 'choose' : 'compare')}</SectionTitle>
+            {checkout?.unreported === false && (
+              <View style={styles.link}>{restore}</View>
+            )}
+          </View>
           {!checkout && <Banner tone="neutral" message={t('unavailable')} />}
           {offers.failed && (
             <Banner
@@ -108,11 +113,23 @@ export function Plans({
           <Text variant="small" tone="secondary">
             {t('smallPrint')}
           </Text>
-          {!checkout?.unreported && restore}
         </>
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ restore: { marginTop: 'auto' } });
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  // Its touch target reaches into the gaps around the heading.
+  link: {
+    marginTop: -space.sm,
+    marginBottom: -space.md,
+    marginHorizontal: -space.sm,
+  },
+});
