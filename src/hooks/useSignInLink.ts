@@ -1,18 +1,22 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SignedIn } from '../../core/api/accounts';
+import type { SignedIn, User } from '../../core/api/accounts';
 import { tokenInAppLink } from '../../core/signIn';
 import { toast } from '../lib/toast';
 import { useServices } from '../services';
-import { useRedeemLinkMutation } from '../store/api/accounts';
-import { toFailure, type Failure } from '../store/failure';
-import { endOnServer, signInByLink } from '../store/sessionFlow';
+import type { Failure } from '../store/failure';
+import { endOnServer, redeemLink, signInByLink } from '../store/sessionFlow';
 import { useAppDispatch, useAppStore } from './useStore';
 
 type Step =
   | { name: 'idle' | 'opening' | 'offerPassword' }
   | { name: 'failed'; failure: Failure; retry: () => void }
-  | { name: 'askToSwitch'; offered: SignedIn; accept: () => void };
+  | {
+      name: 'askToSwitch';
+      current: User;
+      offered: SignedIn;
+      accept: () => void;
+    };
 
 /** Follows a mailed link from the moment that it opens the app. */
 export function useSignInLink(): { step: Step; dismiss: () => void } {
@@ -20,7 +24,6 @@ export function useSignInLink(): { step: Step; dismiss: () => void } {
   const { links } = useServices();
   const store = useAppStore();
   const dispatch = useAppDispatch();
-  const [redeemLink] = useRedeemLinkMutation();
   const [step, setStep] = useState<Step>({ name: 'idle' });
   const opening = useRef(false);
 
@@ -34,7 +37,12 @@ export function useSignInLink(): { step: Step; dismiss: () => void } {
     if (!user) {
       enter(offered);
     } else if (user.id !== offered.user.id) {
-      setStep({ name: 'askToSwitch', offered, accept: () => enter(offered) });
+      setStep({
+        name: 'askToSwitch',
+        current: user,
+        offered,
+        accept: () => enter(offered),
+      });
     } else {
       dispatch(signInByLink(offered));
       setStep({ name: 'idle' });
@@ -45,11 +53,11 @@ export function useSignInLink(): { step: Step; dismiss: () => void } {
   function redeem(token: string): void {
     opening.current = true;
     setStep({ name: 'opening' });
-    void redeemLink({ token }).then(({ data, error }) => {
+    void dispatch(redeemLink(token)).then(({ data, error }) => {
       opening.current = false;
       if (data) return receive(data);
       const retry = () => redeem(token);
-      setStep({ name: 'failed', failure: toFailure(error), retry });
+      setStep({ name: 'failed', failure: error, retry });
     });
   }
 

@@ -17,8 +17,8 @@ export interface Call {
   token?: string;
 }
 
-export type Outcome =
-  | { data: unknown; error?: undefined }
+export type Outcome<Data = unknown> =
+  | { data: Data; error?: undefined }
   | { error: Failure; data?: undefined };
 
 /** Makes one call to the server. It never rejects. */

@@ -15,6 +15,7 @@ import {
   type Outside,
 } from './reducer';
 import { saveKeysAhead } from './refresh';
+import { signedOut } from './session';
 import { followSession, restoreSession } from './sessionFlow';
 
 /** One for each `App`, so that two phones on one page share nothing. */
@@ -45,6 +46,17 @@ export function createStore(services: Services): Store<AppState> {
     // Actions carry passwords, tokens and plain codes.
     devTools: false,
   });
-  persistStore(store, null, () => void store.dispatch(restoreSession()));
+
+  const persistor = persistStore(
+    store,
+    null,
+    () => void store.dispatch(restoreSession()),
+  );
+  listeners.startListening({
+    actionCreator: signedOut,
+    // Flushing first leaves no queued write to land after the purge.
+    effect: async () =>
+      void (await Promise.all([persistor.flush(), persistor.purge()])),
+  });
   return store;
 }

@@ -2,6 +2,7 @@ import { shallowEqual } from 'react-redux';
 import type { SignedIn } from '../../core/api/accounts';
 import { accountsApi } from './api/accounts';
 import { api } from './api/api';
+import type { Outcome } from './client';
 import { plainCodesRestored } from './plainCodes';
 import type { AppThunk, Listen } from './reducer';
 import { refreshAll } from './refresh';
@@ -38,6 +39,17 @@ export const signOut = (): AppThunk => (dispatch, getState) => {
   dispatch(signedOut({ by: 'phone' }));
   if (token) dispatch(endOnServer(token));
 };
+
+/**
+ * Not an endpoint, whose reply would be dropped if the phone's session ended
+ * meanwhile: a link works only once.
+ */
+export const redeemLink =
+  (token: string): AppThunk<Promise<Outcome<SignedIn>>> =>
+  (_dispatch, _getState, { client }) =>
+    client({ route: 'redeemLink', input: { token } }) as Promise<
+      Outcome<SignedIn>
+    >;
 
 /** Takes up the session that a link gave, and ends the one that the phone had. */
 export const signInByLink =

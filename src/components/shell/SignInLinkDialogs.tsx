@@ -60,7 +60,7 @@ export function SignInLinkDialogs({ user, onOpen }: Props): ReactNode {
           title={t('link.switch.title')}
           body={t('link.switch.body', {
             offered: step.offered.user.email,
-            current: user?.email,
+            current: step.current.email,
           })}
           confirmLabel={t('link.switch.confirm')}
           cancelLabel={t('link.switch.cancel')}
@@ -71,7 +71,7 @@ export function SignInLinkDialogs({ user, onOpen }: Props): ReactNode {
     case 'offerPassword':
       return (
         <ConfirmDialog
-          visible={user !== null}
+          visible={user?.hasPassword === false}
           title={t('link.password.title')}
           body={t('link.password.body')}
           confirmLabel={t('link.password.confirm')}

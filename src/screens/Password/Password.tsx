@@ -16,19 +16,18 @@ import {
   submitOnReturn,
 } from '../../components/ui';
 import { placeFailure } from '../../hooks/placeFailure';
+import { useExit } from '../../hooks/useExit';
 import { useIdentityProof } from '../../hooks/useIdentityProof';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useShowFailure } from '../../hooks/useShowFailure';
 import { useUser } from '../../hooks/useUser';
-import type { ScreenProps } from '../../lib/screenParams';
 import { toast } from '../../lib/toast';
 import { useChangePasswordMutation } from '../../store/api/accounts';
 
-export function Password({
-  navigation,
-}: ScreenProps<'Password'>): ReactElement {
+export function Password(): ReactElement {
   const { t } = useTranslation('account', { keyPrefix: 'password' });
   const { hasPassword } = useUser();
+  const exit = useExit();
   const proof = useIdentityProof();
   const showFailure = useShowFailure();
   const [changePassword, { isLoading }] = useChangePasswordMutation();
@@ -51,7 +50,7 @@ export function Password({
     }
     toast.success(t('saved'));
     guard.release();
-    if (navigation.isFocused()) navigation.goBack();
+    exit.back();
   });
 
   return (

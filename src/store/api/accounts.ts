@@ -12,9 +12,6 @@ export const accountsApi = api.injectEndpoints({
     requestLink: build.mutation<Reply<'requestLink'>, Sent<'requestLink'>>({
       query: (input) => ({ route: 'requestLink', input }),
     }),
-    redeemLink: build.mutation<Reply<'redeemLink'>, Sent<'redeemLink'>>({
-      query: (input) => ({ route: 'redeemLink', input }),
-    }),
     getAccount: build.query<Reply<'getAccount'>, void>({
       query: () => ({ route: 'getAccount' }),
       providesTags: ['Account'],
@@ -46,7 +43,6 @@ export const {
   useSignUpMutation,
   useSignInMutation,
   useRequestLinkMutation,
-  useRedeemLinkMutation,
   useUpdateAccountMutation,
   useChangePasswordMutation,
   useDeleteAccountMutation,

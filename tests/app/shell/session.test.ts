@@ -85,8 +85,7 @@ test.each([
   await restartApp(world, phone, ({ storage }) => storage.set(name, value));
 
   expect(isSignedOut()).toBe(true);
-  expect(stored(phone, 'keychain')).toBe('');
-  expect(stored(phone, 'cache')).not.toContain('Beach flat');
+  expect([...phone.storage]).toEqual([]);
 });
 
 test('signing out offline empties the cache, the keychain and the tray', async () => {
@@ -96,8 +95,7 @@ test('signing out offline empties the cache, the keychain and the tray', async (
   await signOut();
 
   expect(isSignedOut()).toBe(true);
-  expect(stored(phone, 'keychain')).toBe('');
-  expect(stored(phone, 'cache')).not.toMatch(/Beach flat|host@/);
+  expect([...phone.storage]).toEqual([]);
   expect(phone.notifier.tray.get()).toEqual([]);
 });
 
@@ -118,8 +116,7 @@ test('when the server ends the sign-in, the phone is purged and says why', async
 
   expect(isSignedOut()).toBe(true);
   expect(screen.getByText('Please sign in again')).toBeOnTheScreen();
-  expect(stored(phone, 'keychain')).toBe('');
-  expect(stored(phone, 'cache')).not.toContain('Beach flat');
+  expect([...phone.storage]).toEqual([]);
   expect(phone.push.token.get()).toBeNull();
 });
 

@@ -6,6 +6,7 @@ import {
   openTab,
   PASSWORD,
   press,
+  restartApp,
   screen,
 } from '../support';
 import {
@@ -95,6 +96,22 @@ test('a link opened offline can be tried again', async () => {
   expect(screen.getByText('No keys yet')).toBeVisible();
 });
 
+test('a link still signs in when the phone learns meanwhile that its session has ended', async () => {
+  const world = createWorld();
+  const earlier = await openApp(world, { as: world.owner });
+  const link = await mailLink(world, 'host@example.test');
+  world.server.endSessions(world.owner.user.id);
+
+  let release;
+  await restartApp(world, earlier, ({ line, links }) => {
+    release = line.holdReply('redeemLink');
+    links.open(link);
+  });
+  await happen(release);
+
+  expect(screen.getByText('No keys yet')).toBeVisible();
+});
+
 test('an unproven address is proven by Send again, and keeps its password', async () => {
   const world = createWorld();
   const owner = world.server.addOwner({
@@ -142,6 +159,9 @@ describe('a link for another account', () => {
     expect(stored(phone, 'cache')).not.toContain('Beach flat');
     expect(stored(phone, 'keychain')).toContain(phone.push.token.get());
     expect(endedTokens(phone)).toEqual([world.owner.token]);
+
+    await restartApp(world, phone, goOffline);
+    expect(screen.getByText('Office')).toBeVisible();
   });
 
   test('changes nothing on a no, and ends the session that it gave', async () => {
