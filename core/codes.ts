@@ -15,7 +15,7 @@ export type StoredCodeStatus = CodeStatus | 'dormant';
 export interface CodeStanding {
   status: StoredCodeStatus;
   expiresAt: Date;
-  /** Failed attempts revoked it, and the owner may still rescue the guest. */
+  /** Failed attempts or the operator revoked it, so the owner may still replace it. */
   lockedOut: boolean;
 }
 
