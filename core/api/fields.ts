@@ -87,7 +87,8 @@ export const numberText = (
     .refine(
       (value) => value >= min && value <= max,
       `Use a number from ${min} to ${max}`,
-    );
+    )
+    .describe(`A number from ${min} to ${max}.`);
 
 export const wholeNumberText = (
   min: number,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { refusal, type Refusal } from '../refusals';
+import { refusal, REFUSAL_NAMES, type Refusal } from '../refusals';
 import type { Role } from './accounts';
 
 export const MAX_BODY_BYTES = 16 * 1024;
@@ -25,7 +25,12 @@ export interface Route<
   idempotent: boolean;
 }
 
-const noInput = z.object({});
+export const noInput = z.object({});
+
+/** The body of every reply that is not a route's success. */
+export const refusalSchema = z
+  .object({ error: z.enum(REFUSAL_NAMES), reason: z.string() })
+  .meta({ id: 'Refusal' });
 
 export function route<
   Who extends Access,

@@ -1,15 +1,11 @@
 import { z } from 'zod';
-import { REFUSAL_NAMES, refusal, type Refusal } from '../../core/refusals';
+import { refusalSchema } from '../../core/api/route';
+import { refusal, type Refusal } from '../../core/refusals';
 
 /** No reply, none in time, or one that isn't Keygreet's verdict (a 5xx, a proxy's page). */
 export const NO_CONNECTION = { error: 'no_connection' } as const;
 
 export type Failure = Refusal | typeof NO_CONNECTION;
-
-const refusalSchema = z.object({
-  error: z.enum(REFUSAL_NAMES),
-  reason: z.string(),
-});
 
 const abortSchema = z.object({ name: z.literal('AbortError') });
 
