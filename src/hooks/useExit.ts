@@ -1,6 +1,7 @@
 import {
   StackActions,
   useNavigation,
+  useRoute,
   type NavigationAction,
 } from '@react-navigation/native';
 import type { ScreenParams } from '../lib/screenParams';
@@ -20,8 +21,13 @@ interface Exit {
  */
 export function useExit(): Exit {
   const navigation = useNavigation();
-  const exit = (action: NavigationAction): void =>
-    navigation.dispatch({ ...action, target: navigation.getState()?.key });
+  const route = useRoute();
+
+  function exit(action: NavigationAction): void {
+    const stack = navigation.getState();
+    if (!stack?.routes.some(({ key }) => key === route.key)) return;
+    navigation.dispatch({ ...action, target: stack.key });
+  }
   return {
     back: () => exit(StackActions.pop()),
     to: (name, params) => exit(StackActions.replace(name, params)),

@@ -1,25 +1,24 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share2 from 'lucide-react-native/icons/share-2';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatAccessCode } from '../../../core/accessCode';
 import type { Code } from '../../../core/api/codes';
 import type { Key } from '../../../core/api/keys';
-import { MAX_FAILED_ATTEMPTS as limit } from '../../../core/codes';
 import { formatWindow, nameOf } from '../../components/codes/codeWords';
 import { timeZoneOf } from '../../components/keys/keyTimes';
 import {
   ActionSheet,
-  Banner,
   Card,
   ConfirmDialog,
   IconButton,
   Text,
+  Touchable,
 } from '../../components/ui';
 import { usePlainCode } from '../../hooks/usePlainCode';
-import { makeStyles, space } from '../../theme';
+import { makeStyles, radius, space } from '../../theme';
+import { CodeNotices } from './CodeNotices';
 import { useCodeActions } from './useCodeActions';
 
 interface Props {
@@ -34,26 +33,43 @@ export function CodeCard({ of: key, code, now }: Props): ReactElement {
   const styles = useStyles();
   const plain = usePlainCode(code.id);
   const [menuOpen, setMenuOpen] = useState(false);
-  const { share, replace, menu, question } = useCodeActions(key, code, plain);
+  const { show, share, replace, menu, question } = useCodeActions(
+    key,
+    code,
+    plain,
+  );
   const name = nameOf(code);
-  const lockedOut = code.status === 'revoked';
+
+  const words = (
+    <>
+      <Text
+        aria-hidden={!plain}
+        variant="monoStrong"
+        tone={plain ? 'default' : 'secondary'}
+      >
+        {plain ? formatAccessCode(plain.code) : t('list.hidden')}
+      </Text>
+      <Text variant="small">{name}</Text>
+      <Text variant="small" tone="secondary">
+        {formatWindow(code, timeZoneOf(key))}
+      </Text>
+    </>
+  );
 
   return (
-    <Card style={lockedOut && styles.lockedOut}>
+    <Card style={code.status === 'revoked' && styles.lockedOut}>
       <View style={styles.row}>
-        <View style={styles.words}>
-          <Text
-            aria-hidden={!plain}
-            variant="monoStrong"
-            tone={plain ? 'default' : 'secondary'}
+        {show ? (
+          <Touchable
+            accessibilityHint={show.label}
+            onPress={show.onPress}
+            style={styles.words}
           >
-            {plain ? formatAccessCode(plain.code) : t('list.hidden')}
-          </Text>
-          <Text variant="small">{name}</Text>
-          <Text variant="small" tone="secondary">
-            {formatWindow(code, timeZoneOf(key))}
-          </Text>
-        </View>
+            {words}
+          </Touchable>
+        ) : (
+          <View style={styles.words}>{words}</View>
+        )}
         {share && (
           <IconButton
             icon={Share2}
@@ -68,42 +84,12 @@ export function CodeCard({ of: key, code, now }: Props): ReactElement {
           onPress={() => setMenuOpen(true)}
         />
       </View>
-
-      {lockedOut ? (
-        <Banner
-          tone="danger"
-          message={
-            code.failedAttempts >= limit
-              ? t('list.lockedOut', { limit })
-              : t('list.withdrawn')
-          }
-          action={replace}
-        />
-      ) : (
-        <>
-          {code.failedAttempts > 0 && (
-            <Banner
-              tone="warning"
-              message={t('list.attempts', {
-                attempts: code.failedAttempts,
-                limit,
-              })}
-            />
-          )}
-          {/* A saved list can outlive its codes. */}
-          {new Date(code.expiresAt) <= now && (
-            <Banner tone="warning" message={t('list.expired')} />
-          )}
-          {!plain && (
-            <Banner
-              tone="neutral"
-              icon={Smartphone}
-              message={t('list.elsewhere')}
-              action={replace}
-            />
-          )}
-        </>
-      )}
+      <CodeNotices
+        code={code}
+        now={now}
+        shareable={!!share}
+        replace={replace}
+      />
 
       {menuOpen && (
         <ActionSheet
@@ -121,5 +107,10 @@ export function CodeCard({ of: key, code, now }: Props): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   lockedOut: { borderColor: colors.danger },
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
-  words: { flex: 1 },
+  words: {
+    flex: 1,
+    margin: -space.xs,
+    padding: space.xs,
+    borderRadius: radius.control,
+  },
 }));

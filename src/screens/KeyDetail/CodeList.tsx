@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { KeyDetail } from '../../../core/api/keys';
-import { ZoneNote } from '../../components/codes/ZoneNote';
+import { zoneName } from '../../../core/partnerTime';
 import { timeZoneOf } from '../../components/keys/keyTimes';
-import { Button, SectionTitle } from '../../components/ui';
+import { Button, SectionTitle, Text } from '../../components/ui';
+import { space } from '../../theme';
 import { CodeCard } from './CodeCard';
 
 /** Few at first, so that the timeline stays within reach of a key with 100 codes. */
@@ -32,7 +34,12 @@ export function CodeList({
 
   return (
     <>
-      <SectionTitle>{t('list.title')}</SectionTitle>
+      <View style={styles.heading}>
+        <SectionTitle>{t('list.title')}</SectionTitle>
+        <Text variant="small" tone="secondary">
+          {zoneName(timeZoneOf(key))}
+        </Text>
+      </View>
       {shown.map((code) => (
         <CodeCard key={code.id} of={key} code={code} now={now} />
       ))}
@@ -44,7 +51,16 @@ export function CodeList({
           onPress={() => setLimit(limit + MORE_SHOWN)}
         />
       )}
-      <ZoneNote timeZone={timeZoneOf(key)} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});

@@ -7,7 +7,6 @@ import { KeyTimeline } from '../../components/movements/KeyTimeline';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import {
   ActionSheet,
-  Badge,
   Button,
   ConfirmDialog,
   IconButton,
@@ -49,16 +48,13 @@ function LoadedKey({ of: key, remote }: Props): ReactElement {
     <Screen
       title={key.label}
       actions={
-        <>
-          {key.isFreeKey && <Badge label={t('freeKey')} />}
-          {menu.length > 0 && (
-            <IconButton
-              icon={Ellipsis}
-              label={t('detail.menu')}
-              onPress={() => setMenuOpen(true)}
-            />
-          )}
-        </>
+        menu.length > 0 && (
+          <IconButton
+            icon={Ellipsis}
+            label={t('detail.menu')}
+            onPress={() => setMenuOpen(true)}
+          />
+        )
       }
       footer={next && <Button {...actions[next]} />}
       onRefresh={remote.refresh}

@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Key } from '../../../core/api/keys';
 import type { Partner } from '../../../core/api/partners';
+import { FobLine } from '../../components/keys/FobLine';
+import type { InlineActionProps } from '../../components/keys/InlineAction';
 import { formatDue, formatSince } from '../../components/keys/keyTimes';
 import { PartnerDetails } from '../../components/keys/PartnerDetails';
 import { STANDING_LOOKS, standingOf } from '../../components/keys/standing';
-import { Button, Card, Divider, Text } from '../../components/ui';
+import { Card, Divider, Text } from '../../components/ui';
 import { makeStyles, space } from '../../theme';
+import { CardFoot } from './CardFoot';
 import { Track } from './Track';
 
 interface Props {
   of: Key;
   now: Date;
-  shortcut?: { label: string; onPress: () => unknown; busy?: boolean };
+  shortcut?: InlineActionProps;
 }
 
 export function Whereabouts({ of: key, now, shortcut }: Props): ReactElement {
@@ -51,20 +54,9 @@ export function Whereabouts({ of: key, now, shortcut }: Props): ReactElement {
         )}
         {partner && <PartnerDetails partner={partner} />}
       </View>
-      <View style={styles.foot}>
-        <Text selectable variant="mono" tone="secondary">
-          {key.fobCode}
-        </Text>
-        {shortcut && (
-          <Button
-            {...shortcut}
-            compact
-            variant="text"
-            icon={undefined}
-            style={styles.shortcut}
-          />
-        )}
-      </View>
+      <CardFoot action={shortcut}>
+        <FobLine of={key} />
+      </CardFoot>
     </Card>
   );
 }
@@ -112,13 +104,4 @@ function describe(
 const useStyles = makeStyles(({ colors }) => ({
   overdue: { borderColor: colors.danger },
   words: { gap: space.xs },
-  foot: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.md,
-  },
-  // Its target reaches into the card's padding, so its words line up with the rest.
-  shortcut: { marginHorizontal: -space.sm, marginVertical: -space.md },
 }));

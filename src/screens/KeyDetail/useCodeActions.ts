@@ -20,7 +20,8 @@ import {
 } from '../../store/api/codes';
 
 interface CodeActions {
-  /** Null where this phone doesn't have the characters. */
+  /** These two are null where this phone doesn't have the characters. */
+  show: SheetAction | null;
   share: SheetAction | null;
   replace: SheetAction & { busy: boolean };
   menu: SheetAction[];
@@ -82,6 +83,7 @@ export function useCodeActions(
   };
 
   return {
+    show,
     share,
     replace,
     menu: [show, share, replace, revoke].filter((action) => action !== null),

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Key } from '../../../core/api/keys';
+import { FobLine } from '../../components/keys/FobLine';
 import { formatDue, formatSince } from '../../components/keys/keyTimes';
 import { STANDING_LOOKS, standingOf } from '../../components/keys/standing';
 import { Badge, Card, Divider, Text } from '../../components/ui';
@@ -29,16 +30,7 @@ export function KeyCard({ of: key, now, onPress }: Props): ReactElement {
       <View style={styles.head}>
         <View style={styles.names}>
           <Text variant="title">{key.label}</Text>
-          <View style={styles.marks}>
-            <Text variant="mono" tone="secondary">
-              {key.fobCode}
-            </Text>
-            {key.isFreeKey && (
-              <Text variant="caption" tone="accent">
-                {t('freeKey')}
-              </Text>
-            )}
-          </View>
+          <FobLine of={key} />
         </View>
         <Badge
           {...STANDING_LOOKS[standing]}
@@ -88,12 +80,6 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: space.sm,
   },
   names: { flexShrink: 1 },
-  marks: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-  },
   foot: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   place: { flex: 1 },
 }));

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { KeyDetail } from '../../../core/api/keys';
@@ -52,6 +52,7 @@ export function CodeForm({
   const { t } = useTranslation(['codes', 'common']);
   const now = useNow();
   const showFailure = useShowFailure();
+  // An issued code joins its key and its plan before this screen has slid away.
   const [issueCode, { error, isSuccess: issued }] = useIssueCodeMutation();
   const timeZone = timeZoneOf(key);
 
@@ -67,6 +68,7 @@ export function CodeForm({
     },
   });
   const { control } = form;
+  const { errors, isSubmitting } = form.formState;
   const draft = useWatch({ control, compute: (values: Draft) => values });
   const guard = useLeaveGuard(hasEntries(draft));
 
@@ -84,23 +86,32 @@ export function CodeForm({
     }
   });
 
+  /** The line above the button, which stays in view when the fields don't. */
+  function status(): ReactNode {
+    if (errors.validFrom || errors.expiresAt) {
+      return <Banner tone="warning" message={t('form.checkTimes')} />;
+    }
+    if (offline || unanswered) {
+      return (
+        <Banner
+          tone="warning"
+          icon={WifiOff}
+          message={t('common:noConnection')}
+        />
+      );
+    }
+    return !issued && <Cost keyId={key.id} allowReturn={allowsReturn(draft)} />;
+  }
+
   return (
     <Screen
       title={t('form.title')}
       footer={
         <>
-          {offline || unanswered ? (
-            <Banner
-              tone="warning"
-              icon={WifiOff}
-              message={t('common:noConnection')}
-            />
-          ) : (
-            <Cost keyId={key.id} allowReturn={allowsReturn(draft)} />
-          )}
+          {status()}
           <Button
             label={t(unanswered ? 'common:tryAgain' : 'form.create')}
-            busy={form.formState.isSubmitting}
+            busy={isSubmitting}
             onPress={submit}
           />
         </>
@@ -119,7 +130,6 @@ export function CodeForm({
       <WindowFields control={control} timeZone={timeZone} now={now} />
       {draft.type === 'pickup' && (
         <>
-          {/* The new code joins the key's own before this screen has gone. */}
           {!issued && (
             <OverlapWarning of={key} window={windowOf(draft, timeZone, now)} />
           )}

@@ -1,12 +1,12 @@
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toWallClock } from '../../../core/partnerTime';
+import { isTimeZone, toWallClock, zoneName } from '../../../core/partnerTime';
 import { latestExpiry } from '../../../core/window';
-import { ZoneNote } from '../../components/codes/ZoneNote';
-import { Button, Chip, ChipRow, DateTimeField } from '../../components/ui';
-import { space } from '../../theme';
+import { InlineAction } from '../../components/keys/InlineAction';
+import { Chip, ChipRow, DateTimeField, Note } from '../../components/ui';
 import {
   allowsReturn,
   clocksOf,
@@ -53,13 +53,12 @@ export function WindowFields({ control, timeZone, now }: Props): ReactElement {
         onChange={start.field.onChange}
       />
       {!startsNow && (
-        <Button
-          compact
-          variant="text"
-          label={t('form.startNow')}
-          onPress={() => start.field.onChange('now')}
-          style={styles.startNow}
-        />
+        <View style={styles.startNow}>
+          <InlineAction
+            label={t('form.startNow')}
+            onPress={() => start.field.onChange('now')}
+          />
+        </View>
       )}
       <DateTimeField
         {...days}
@@ -81,16 +80,15 @@ export function WindowFields({ control, timeZone, now }: Props): ReactElement {
           ))}
         </ChipRow>
       </View>
-      <ZoneNote timeZone={timeZone} />
+      <Note icon={Clock}>
+        {t(isTimeZone(timeZone) ? 'zone.known' : 'zone.unknown', {
+          zone: zoneName(timeZone),
+        })}
+      </Note>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  // It takes the place of the field's hint, and little more room.
-  startNow: {
-    alignSelf: 'flex-start',
-    marginLeft: -space.sm,
-    marginVertical: -space.md,
-  },
+  startNow: { alignItems: 'flex-start' },
 });
