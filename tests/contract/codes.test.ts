@@ -3,7 +3,6 @@ import {
   askForCode,
   codeNow,
   confirm,
-  failedAttempts,
   handOver,
   idsOf,
   inHours,

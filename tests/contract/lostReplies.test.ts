@@ -54,6 +54,11 @@ onBothServers((world) => {
       expect(await outcome(staff.confirmCode(press))).toBe('ok');
     });
 
+    test('succeeds again though the owner has left since', async () => {
+      await ok(owner.deleteAccount({ abandonKeys: true }));
+      expect(await outcome(staff.confirmCode(press))).toBe('ok');
+    });
+
     test('succeeds again however its code is spelt', async () => {
       const code = pickup.code.toLowerCase();
       expect(await outcome(staff.confirmCode({ ...press, code }))).toBe('ok');

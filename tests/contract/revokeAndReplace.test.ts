@@ -1,7 +1,6 @@
 import {
   codeNow,
   confirm,
-  failedAttempts,
   issue,
   lockOut,
   ok,

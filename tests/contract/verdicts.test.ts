@@ -1,6 +1,5 @@
 import {
   codeNow,
-  failedAttempts,
   handOver,
   inHours,
   issue,
