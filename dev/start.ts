@@ -2,6 +2,7 @@ import closeWithGrace from 'close-with-grace';
 import { explainFailure } from '../server/src/failure';
 import { readDatabaseUrl } from '../server/src/settings';
 import { createDatabaseIfMissing, developmentDatabaseUrl } from './database';
+import { seed } from './seed';
 import { startBackend } from './server/backend';
 import { servePage } from './server/page';
 
@@ -20,6 +21,7 @@ async function start(): Promise<void> {
     await reachDatabase(),
     process.env.PORT || '4000',
   );
+  await seed(backend);
   const page = await servePage(backend);
   console.log(`Keygreet is running. Open ${page.url}`);
   console.log(`Its API is on port ${backend.port}. Ctrl+C stops both.`);

@@ -1,6 +1,6 @@
-import { randomInt } from 'node:crypto';
-import { drawFobCode } from '../../core/fobCode';
+import type { Context } from '../../server/src/context';
 import { Fob } from '../../server/src/db/models';
+import { mintFobs } from '../../server/src/fobs/mint';
 
 export const HOST_FOBS = {
   loft: 'KG-A5RM-6JWE',
@@ -23,13 +23,13 @@ export async function seedFobs(): Promise<void> {
   );
 }
 
-export async function mintFob(): Promise<string> {
-  const fob = await Fob.create({ code: drawFobCode(randomInt) });
-  return fob.code;
-}
-
-/** Deleting the host's account retires its fobs, so the next host needs others. */
-export async function fobOrSubstitute(code: string): Promise<string> {
-  const fob = await Fob.findByPk(code);
-  return fob?.status === 'unlinked' ? code : mintFob();
+/** The preferred fob, or a new one: deleting the host's account retires its fobs. */
+export async function unlinkedFob(
+  context: Context,
+  preferred?: string,
+): Promise<string> {
+  const fob = await Fob.findByPk(preferred);
+  if (fob?.status === 'unlinked') return fob.code;
+  const [minted] = (await mintFobs(context, 1)) as [string];
+  return minted;
 }

@@ -2,7 +2,7 @@ import { atPartner } from '../../core/partnerTime';
 import { AccessCode, Key, Movement } from '../../server/src/db/models';
 import type { RunningServer } from '../../server/src/start';
 import { apiAs, seededStaff, type Api } from './accounts';
-import { fobOrSubstitute, mintFob } from './fobs';
+import { unlinkedFob } from './fobs';
 import { seededPartner } from './partners';
 import type { KeyStory, Moment } from './stories';
 
@@ -19,9 +19,7 @@ export async function playStory(
 ): Promise<void> {
   const partner = await seededPartner(story.home);
   const staff = await apiAs(server, await seededStaff(server, story.home));
-  const fobCode = await (story.fobCode
-    ? fobOrSubstitute(story.fobCode)
-    : mintFob());
+  const fobCode = await unlinkedFob(server.context, story.fobCode);
   const key = await owner('addKey', { label: story.label, fobCode });
   await owner('updateKey', { homePartnerId: partner.id }, key.id);
 

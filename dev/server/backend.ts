@@ -1,7 +1,6 @@
 import { createLog } from '../../server/src/log';
 import { readSettings } from '../../server/src/settings';
 import { startServer, type RunningServer } from '../../server/src/start';
-import { seed } from '../seed';
 import { startMailCatcher, type CaughtMail } from './mailCatcher';
 import { devReceiptVerifier } from './receiptVerifier';
 
@@ -11,7 +10,7 @@ export interface Backend extends RunningServer {
   mail: CaughtMail[];
 }
 
-/** The real server, seeded, with its mail caught and the billing stand-in's receipts honoured. */
+/** The real server, with its mail caught and the billing stand-in's receipts honoured. */
 export async function startBackend(
   databaseUrl: string,
   port: string,
@@ -31,7 +30,6 @@ export async function startBackend(
     log: createLog('warn'),
     receipts: devReceiptVerifier,
   });
-  await seed(server);
 
   return {
     ...server,

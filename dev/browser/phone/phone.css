@@ -4,7 +4,7 @@
 }
 
 /* A phone this small has no notch. */
-@media (width < 360px) {
+@media (width < 340px) {
   :root {
     --status-bar: 24px;
     --home-bar: 16px;

@@ -22,7 +22,7 @@ export function Panel({ phones, openLink, show }: Props): ReactElement {
       <header>
         <img src={icon} alt="" />
         <h1>Keygreet</h1>
-        <p>The phones run the app. This panel plays the world around them.</p>
+        <p>This panel plays the world around the phones.</p>
       </header>
       {!reachable && (
         <p role="alert">

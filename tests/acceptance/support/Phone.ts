@@ -82,6 +82,15 @@ export class Phone {
     return message.jsonValue();
   }
 
+  /** All that the app has put in its cache, as one text. */
+  cache() {
+    return this.frame.evaluate(() =>
+      Object.entries(sessionStorage)
+        .filter(([key]) => key.includes('/cache/'))
+        .join(),
+    );
+  }
+
   restart() {
     return this.frame.goto(this.frame.url());
   }

@@ -1,5 +1,9 @@
 import { test as base, expect } from '@playwright/test';
 import { appLinkFor } from '../../../core/signIn';
+import { TEST_LOGINS, TEST_PASSWORD } from '../../../dev/logins';
+import { seed } from '../../../dev/seed';
+import { seedFobs } from '../../../dev/seed/fobs';
+import { seedPartners } from '../../../dev/seed/partners';
 import { startBackend, type Backend } from '../../../dev/server/backend';
 import { unmailedLink } from '../../../dev/server/backstageRoutes';
 import { serveBuiltPage } from '../../../dev/server/page';
@@ -7,6 +11,8 @@ import {
   createTestDatabase,
   dropDatabase,
 } from '../../server/support/database';
+import { hashNewPassword } from '../../../server/src/accounts/passwords';
+import { User } from '../../../server/src/db/models';
 import { watchConsole } from './console';
 import { Phone } from './Phone';
 
@@ -18,8 +24,19 @@ interface EachTest {
 }
 
 interface EachWorker {
-  /** The real server, seeded, on this worker's database. The models are bound to it. */
+  /** The real server on this worker's database, with the seed's shops and fobs. */
   server: Backend & { pageUrl: string };
+}
+
+async function signIn(server: Backend, phone: Phone, email: string) {
+  if (Object.values(TEST_LOGINS).includes(email)) await seed(server);
+  // Without a password, the app would first offer to set one.
+  await User.update(
+    { passwordHash: await hashNewPassword(TEST_PASSWORD) },
+    { where: { email, passwordHash: null } },
+  );
+  await phone.openLink(appLinkFor(await unmailedLink(server, email)));
+  await expect(phone.role('tablist')).toBeVisible();
 }
 
 export const test = base.extend<EachTest, EachWorker>({
@@ -29,6 +46,7 @@ export const test = base.extend<EachTest, EachWorker>({
       const databaseUrl = await createTestDatabase();
       try {
         const backend = await startBackend(databaseUrl, '0');
+        await Promise.all([seedPartners(), seedFobs()]);
         const page = await serveBuiltPage(backend, process.env.BUILT_PAGE);
         await provide({ ...backend, pageUrl: page.url });
         await page.stop();
@@ -53,12 +71,7 @@ export const test = base.extend<EachTest, EachWorker>({
       const page = await context.newPage();
       await page.goto('/phone.html');
       const phone = new Phone(page.mainFrame());
-      if (account) {
-        await phone.openLink(
-          appLinkFor(await unmailedLink(server, account.email)),
-        );
-        await expect(phone.role('tablist')).toBeVisible();
-      }
+      if (account) await signIn(server, phone, account.email);
       return phone;
     }),
 });
