@@ -231,7 +231,7 @@ describe('by city', () => {
     await comeToFront();
     expect(screen.getByLabelText('City')).toBeVisible();
 
-    await press('Open settings');
+    await press('Allow location in Settings');
     await comeToFront();
     expect(screen.getByText('3 partners within 5 km')).toBeVisible();
   });

@@ -30,10 +30,9 @@ export function PartnerPin({ freeSlots, selected }: Props): ReactElement {
       </Svg>
       <Text
         variant="caption"
-        tone={selected ? 'onAccent' : 'default'}
         align="center"
         allowFontScaling={false}
-        style={styles.count}
+        style={[styles.count, selected && { color: colors.onAccent }]}
       >
         {freeSlots > 99 ? '99+' : freeSlots}
       </Text>
