@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Key } from '../../../core/api/keys';
 import { space } from '../../theme';
-import { Badge, Text } from '../ui';
+import { Text } from '../ui';
 
 /** A key's fob code, and the mark of the free key. */
 export function FobLine({ of: key }: { of: Key }): ReactElement {
@@ -13,7 +13,11 @@ export function FobLine({ of: key }: { of: Key }): ReactElement {
       <Text variant="mono" tone="secondary">
         {key.fobCode}
       </Text>
-      {key.isFreeKey && <Badge label={t('freeKey')} />}
+      {key.isFreeKey && (
+        <Text variant="caption" tone="accent">
+          {t('freeKey')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import type { Key, KeyState } from '../../../core/api/keys';
 import type { Tone } from '../../theme';
 
 /** A key's state as its owner thinks of it: one that is late is a case of its own. */
-export type Standing = KeyState | 'overdue';
+type Standing = KeyState | 'overdue';
 
 export function standingOf({ state, dueBackAt }: Key, now: Date): Standing {
   return dueBackAt && new Date(dueBackAt) <= now ? 'overdue' : state;

@@ -87,5 +87,5 @@ export function LiveCode({
 const styles = StyleSheet.create({
   buttons: { gap: space.sm },
   abreast: { flexDirection: 'row', flexWrap: 'wrap' },
-  button: { flexGrow: 1, minWidth: '40%' },
+  button: { flexGrow: 1, minWidth: '48%' },
 });

@@ -9,7 +9,7 @@ import { FobLine } from '../../components/keys/FobLine';
 import { formatDue, formatSince } from '../../components/keys/keyTimes';
 import { STANDING_LOOKS, standingOf } from '../../components/keys/standing';
 import { Badge, Card, Divider, Text } from '../../components/ui';
-import { makeStyles, space, useTheme } from '../../theme';
+import { makeStyles, space, usePhoneSize, useTheme } from '../../theme';
 
 interface Props {
   of: Key;
@@ -20,6 +20,7 @@ interface Props {
 export function KeyCard({ of: key, now, onPress }: Props): ReactElement {
   const { t } = useTranslation('keys');
   const styles = useStyles();
+  const { narrow } = usePhoneSize();
   const standing = standingOf(key, now);
   const overdue = standing === 'overdue';
   const tone = overdue ? 'danger' : 'neutral';
@@ -28,7 +29,7 @@ export function KeyCard({ of: key, now, onPress }: Props): ReactElement {
   return (
     <Card onPress={onPress} style={overdue && styles.overdue}>
       <View style={styles.head}>
-        <View style={styles.names}>
+        <View style={narrow ? styles.names : styles.namesBeside}>
           <Text variant="title">{key.label}</Text>
           <FobLine of={key} />
         </View>
@@ -71,7 +72,6 @@ function placeOf(key: Key, now: Date, t: TFunction<'keys'>): string {
 
 const useStyles = makeStyles(({ colors }) => ({
   overdue: { borderColor: colors.danger },
-  // The badge drops below a label that needs the whole width.
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -79,7 +79,9 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'space-between',
     gap: space.sm,
   },
+  // A long label pushes the badge below it, unless there is room to wrap beside it.
   names: { flexShrink: 1 },
+  namesBeside: { flexGrow: 1, flexBasis: '56%' },
   foot: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   place: { flex: 1 },
 }));
