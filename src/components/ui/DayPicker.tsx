@@ -30,6 +30,9 @@ export function DayPicker({
           mode="single"
           locale={PICKER_LOCALE}
           date={toPickerDate(value)}
+          // Its hidden year list would otherwise give a screen reader four centuries.
+          startYear={value.year - 1}
+          endYear={value.year + 1}
           validRange={{
             startDate: minDay && toPickerDate(minDay),
             endDate: maxDay && toPickerDate(maxDay),

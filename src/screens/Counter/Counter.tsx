@@ -34,6 +34,8 @@ export function Counter(): ReactElement {
   const outcome = visit.stage !== 'fob' && visit.stage !== 'code' && visit;
   return (
     <Screen
+      // Each stage starts at the top, so a verdict is never scrolled out of view.
+      key={visit.stage}
       title={t('title')}
       actions={shelf && <HeldBadge shelf={shelf} />}
       footer={

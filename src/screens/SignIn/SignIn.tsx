@@ -1,18 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { linkRequestSchema, signInSchema } from '../../../core/api/accounts';
-import { EmailField } from '../../components/signIn/EmailField';
-import {
-  Button,
-  FormField,
-  nextOnReturn,
-  Screen,
-  submitOnReturn,
-} from '../../components/ui';
+import { CredentialFields } from '../../components/signIn/CredentialFields';
+import { Button, Screen } from '../../components/ui';
 import { placeFailure } from '../../hooks/placeFailure';
 import { useMailLink } from '../../hooks/useMailLink';
 import { useShowFailure } from '../../hooks/useShowFailure';
@@ -52,21 +45,7 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactElement {
     <Screen>
       <View style={styles.form}>
         <Welcome />
-        <EmailField
-          control={form.control}
-          name="email"
-          textContentType="username"
-          {...nextOnReturn(() => form.setFocus('password'))}
-        />
-        <FormField
-          password
-          control={form.control}
-          name="password"
-          icon={Lock}
-          label={t('password')}
-          autoComplete="current-password"
-          {...submitOnReturn(submit)}
-        />
+        <CredentialFields form={form} password="current" onSubmit={submit} />
         <View style={styles.buttons}>
           <Button label={t('submit')} busy={isLoading} onPress={submit} />
           <Button

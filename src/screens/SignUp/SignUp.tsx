@@ -1,21 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PASSWORD_MIN, signUpSchema } from '../../../core/api/accounts';
+import { signUpSchema } from '../../../core/api/accounts';
 import { DiscardDialog } from '../../components/shell/DiscardDialog';
-import { EmailField } from '../../components/signIn/EmailField';
-import {
-  Button,
-  FormField,
-  nextOnReturn,
-  Note,
-  Screen,
-  submitOnReturn,
-  Text,
-} from '../../components/ui';
+import { CredentialFields } from '../../components/signIn/CredentialFields';
+import { Button, Note, Screen, Text } from '../../components/ui';
 import { placeFailure } from '../../hooks/placeFailure';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useShowFailure } from '../../hooks/useShowFailure';
@@ -47,22 +38,7 @@ export function SignUp(): ReactElement {
       }
     >
       <Text tone="secondary">{t('signUp.pitch')}</Text>
-      <EmailField
-        control={form.control}
-        name="email"
-        textContentType="username"
-        {...nextOnReturn(() => form.setFocus('password'))}
-      />
-      <FormField
-        password
-        control={form.control}
-        name="password"
-        icon={Lock}
-        label={t('password')}
-        hint={t('signUp.passwordHint', { min: PASSWORD_MIN })}
-        autoComplete="new-password"
-        {...submitOnReturn(submit)}
-      />
+      <CredentialFields form={form} password="new" onSubmit={submit} />
       <Note icon={ShieldCheck}>{t('signUp.privacy')}</Note>
       <DiscardDialog guard={guard} />
     </Screen>
