@@ -1,4 +1,5 @@
 import { fireEvent } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 import { Settings } from 'luxon';
 import { SectionList } from 'react-native';
 import { Calendar } from 'react-native-paper-dates';
@@ -184,6 +185,27 @@ describe('a key’s timeline', () => {
     expect(rows()).toHaveLength(6);
   });
 
+  test('offers a retry where it didn’t load, and then says that it is empty', async () => {
+    const world = createWorld();
+    await world.addKey();
+    let reachable = false;
+    await openApp(world, {
+      as: world.owner,
+      before({ services, line }) {
+        services.server.adapter = (request) =>
+          reachable || request.url !== '/movements'
+            ? line.connection.adapter(request)
+            : Promise.reject(new AxiosError('Network Error'));
+      },
+    });
+    await press(/Beach flat/);
+    expect(screen.getByText(/Can’t reach Keygreet/)).toBeVisible();
+
+    reachable = true;
+    await press('Try again');
+    expect(screen.getByText('No hand-overs yet')).toBeVisible();
+  });
+
   test('names its clock where the shop has another', async () => {
     const { world } = await createHistory();
     const timeZone =
@@ -193,6 +215,6 @@ describe('a key’s timeline', () => {
     await press(/Beach flat/);
 
     expect(screen.getByText('Today, 09:42')).toBeVisible();
-    expect(screen.getByText(/shown in your phone’s time/)).toBeVisible();
+    expect(screen.getByText(/Shown in your phone’s time/)).toBeVisible();
   });
 });
