@@ -1,29 +1,8 @@
-import {
-  QueryStatus,
-  type BaseQueryFn,
-  type EndpointDefinitions,
-  type RootState,
-} from '@reduxjs/toolkit/query/react';
+import type { BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { refusal } from '../../../core/refusals';
 import type { Call, Client } from '../client';
 import { isNoConnection, type Failure } from '../failure';
 import { serverChanged, signedOut, type SessionState } from '../session';
-
-type State = RootState<EndpointDefinitions, string, 'api'> & {
-  session: SessionState;
-};
-
-/** Other calls may hear of a deletion before it gets its own reply, which has the last word. */
-function awaitsDeletion({ api }: State, call: Call): boolean {
-  return (
-    call.route !== 'deleteAccount' &&
-    Object.values(api.mutations).some(
-      (mutation) =>
-        mutation?.endpointName === 'deleteAccount' &&
-        mutation.status === QueryStatus.pending,
-    )
-  );
-}
 
 /**
  * Guarantees that no reply reaches the store after its account has signed out,
@@ -36,11 +15,11 @@ export const baseQuery: BaseQueryFn<Call, unknown, Failure> = async (
 ) => {
   const { dispatch, getState, signal, type } = context;
   const { client } = context.extra as { client: Client };
+  const session = () => (getState() as { session: SessionState }).session;
 
-  const asked = (getState() as State).session;
+  const asked = session();
   const outcome = await client(call, signal);
-  const state = getState() as State;
-  const { generation, revision, token } = state.session;
+  const { generation, revision, token } = session();
 
   if (generation !== asked.generation) {
     return { error: refusal('unauthenticated') };
@@ -51,11 +30,9 @@ export const baseQuery: BaseQueryFn<Call, unknown, Failure> = async (
     return baseQuery(call, context, options);
   }
 
-  const tokenRefused =
-    outcome.error?.error === 'unauthenticated' &&
-    token !== null &&
-    token === asked.token;
-  if (tokenRefused && !awaitsDeletion(state, call)) {
+  // A link may have replaced the token that was refused.
+  const tokenInUse = token !== null && token === asked.token;
+  if (outcome.error?.error === 'unauthenticated' && tokenInUse) {
     dispatch(signedOut({ by: 'server' }));
   }
   return outcome;
