@@ -3,7 +3,7 @@ import type { BrowserContext } from '@playwright/test';
 const NOT_OURS = [
   // Chromium's own note on each refusal and each cut connection.
   /^Failed to load resource/,
-  // The calendar library asks for a driver that only phones have.
+  // react-native-paper-dates' clock face asks for a driver that only phones have.
   /^Animated: `useNativeDriver` is not supported/,
 ];
 
