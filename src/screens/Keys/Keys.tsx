@@ -14,6 +14,8 @@ import {
 } from '../../components/ui';
 import { useFailureText } from '../../hooks/useFailureText';
 import { useKeys } from '../../hooks/useKeys';
+import { useUser } from '../../hooks/useUser';
+import { usePhoneSize } from '../../theme';
 import { ArchivedKeys } from './ArchivedKeys';
 import { KeyList } from './KeyList';
 
@@ -23,6 +25,9 @@ export function Keys(): ReactElement {
   const textOf = useFailureText();
   const remote = useKeys();
   const { data: keys, loading, failure, offline, refresh } = remote;
+  // On a short phone the banner takes the picture's room, so Add key stays in view.
+  const { short } = usePhoneSize();
+  const roomForPicture = useUser().emailProven || !short;
 
   const open = (keyId: string): void =>
     navigation.navigate('KeyDetail', { keyId });
@@ -51,7 +56,7 @@ export function Keys(): ReactElement {
       )}
       {keys?.length === 0 && (
         <EmptyView
-          picture={<ShopIllustration />}
+          picture={roomForPicture && <ShopIllustration />}
           title={t('empty.title')}
           body={t('empty.body')}
           action={addKey}
