@@ -32,7 +32,7 @@ export function PartnerResults({ homeId, ...map }: Props): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const pinned = height / fontScale >= ROOM_FOR_BOTH;
 
-  function selectPin(partnerId: string): void {
+  function selectAndReveal(partnerId: string): void {
     onSelect(partnerId);
     // A full shop's row shrinks when it loses the selection, so measure after that.
     requestAnimationFrame(() => {
@@ -43,7 +43,9 @@ export function PartnerResults({ homeId, ...map }: Props): ReactElement {
     });
   }
 
-  const frame = !keyboardOpen && <MapFrame {...map} onSelect={selectPin} />;
+  const frame = !keyboardOpen && (
+    <MapFrame {...map} onSelect={selectAndReveal} />
+  );
   return (
     <>
       {pinned && <View style={styles.pinned}>{frame}</View>}
@@ -66,7 +68,10 @@ export function PartnerResults({ homeId, ...map }: Props): ReactElement {
                   partner={partner}
                   selected={partner.id === selectedId}
                   home={partner.id === homeId}
-                  onSelect={onSelect}
+                  // A full shop's warning must not open out of sight.
+                  onSelect={
+                    partner.freeSlots === 0 ? selectAndReveal : onSelect
+                  }
                 />
               </View>
             ))}
