@@ -55,7 +55,7 @@ export async function playStory(
         type,
         allowReturn: back !== undefined,
         recipientNickname: nickname,
-        validFrom: dateOf(at).toISOString(),
+        validFrom: dateOf(at) < now ? dateOf(at).toISOString() : null,
         expiresAt: dateOf(dateOf(end) > now ? end : [1, '12:00']).toISOString(),
       },
       key.id,

@@ -7,7 +7,7 @@ export type Moment = [days: number, time: `${number}:${number}`];
 
 export interface HandOver {
   type: Exclude<Action, 'return'>;
-  /** In the future, the code is issued and stays unused. */
+  /** In the future, the code stays unused, and works from now. */
   at: Moment;
   nickname?: string;
   /** In the future, the key is still out. */

@@ -1,10 +1,12 @@
 import type { AddressInfo } from 'node:net';
 import {
   build,
+  createLogger,
   createServer,
   mergeConfig,
   preview,
   type InlineConfig,
+  type Logger,
   type PreviewServer,
   type ViteDevServer,
 } from 'vite';
@@ -19,6 +21,17 @@ export interface ServedPage {
 
 type Vite = ViteDevServer | PreviewServer;
 
+/** A phone that restarts drops its socket, which is no fault of the proxy. */
+function loggerWithoutHangUps(): Logger {
+  const logger = createLogger('warn', { allowClearScreen: false });
+  const logError = logger.error.bind(logger);
+  logger.error = (message, options) => {
+    if (!/ws proxy.*(ECONNRESET|EPIPE)/s.test(message))
+      logError(message, options);
+  };
+  return logger;
+}
+
 /** The page and the API share an origin, so the server needs no CORS. */
 function inFrontOf(backend: Backend): InlineConfig {
   const target = backend.baseURL;
@@ -26,6 +39,7 @@ function inFrontOf(backend: Backend): InlineConfig {
     middlewares.use('/backstage', backstageRoutes(backend));
   };
   return mergeConfig(viteConfig, {
+    customLogger: loggerWithoutHangUps(),
     server: {
       host: '127.0.0.1',
       cors: false,

@@ -5,9 +5,8 @@ import { createCell, createLaunchChannel, type Cell } from './signals';
 
 export interface StandInNotifier {
   service: NotifierService;
+  /** While it is `askable`, asking grants it. */
   permission: Cell<Permission>;
-  /** What an `askable` permission becomes when the app asks for it. */
-  promptAnswer: Cell<Permission>;
   /** Oldest first. Without the permission nothing reaches it. */
   tray: Cell<Notice[]>;
   /** Before the app starts, this is the tap that launches it. */
@@ -16,12 +15,10 @@ export interface StandInNotifier {
 
 export function createNotifier(): StandInNotifier {
   const permission = createCell<Permission>('granted');
-  const promptAnswer = createCell<Permission>('granted');
   const tray = createCell<Notice[]>([]);
   const taps = createLaunchChannel<string>();
   return {
     permission,
-    promptAnswer,
     tray,
     tap(notice) {
       tray.set(tray.get().filter(({ id }) => id !== notice.id));
@@ -30,7 +27,7 @@ export function createNotifier(): StandInNotifier {
     service: {
       permission: () => Promise.resolve(permission.get()),
       requestPermission() {
-        if (permission.get() === 'askable') permission.set(promptAnswer.get());
+        if (permission.get() === 'askable') permission.set('granted');
         return Promise.resolve(permission.get());
       },
       show(notice) {

@@ -20,7 +20,7 @@ test('Keys, for a new account', async ({ openPhone, scene }) => {
     call: '**/api/keys*',
     open: () => phone.press('Create account'),
   });
-  await scene(phone, 'keys-unproven', 'No keys yet', 'Confirm your e-mail');
+  await scene(phone, 'keys-unproven', 'Confirm your e-mail', 'No keys yet');
 });
 
 test('Keys and Key detail, for a host', async ({ openPhone, scene }) => {
@@ -45,7 +45,7 @@ test('Keys and Key detail, for a host', async ({ openPhone, scene }) => {
   await phone.set('offline', true);
   await scene(phone, 'key-offline', 'Offline – last updated');
   await phone.press('Back');
-  await scene(phone, 'keys-offline', 'Delivery van', 'Offline – last updated');
+  await scene(phone, 'keys-offline', 'Offline – last updated', 'Delivery van');
 });
 
 test('Keys, for an agency', async ({ openPhone, scene }) => {
@@ -88,7 +88,7 @@ test('Add key, and a key’s first and last days', async ({
   await scene(phone, 'key-menu', 'Archive key');
   await phone.press('Rename');
   await scene(phone, 'key-rename', 'Rename key');
-  await phone.press('Close', 'Key actions', 'Archive key');
+  await phone.press('Back', 'Key actions', 'Archive key');
   await scene(phone, 'key-archive', 'This can’t be undone');
 });
 

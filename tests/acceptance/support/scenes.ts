@@ -3,7 +3,7 @@ import axe from 'axe-core';
 import { expect, test as base } from './fixtures';
 import type { Phone } from './Phone';
 
-/** Waits for `phrases`, then takes the screen as the scene of that name. */
+/** Waits for `phrases`, scrolls to the first, and takes the screen as that scene. */
 export type Scene = (phone: Phone, name: string, ...phrases) => Promise<void>;
 
 /** Resolves once the page has stayed the same for several frames. */
@@ -46,6 +46,13 @@ export const test = base.extend<{ photograph: boolean; scene: Scene }>({
     provide(async (phone, name, ...phrases) => {
       const { page } = phone;
       await phone.sees(...phrases);
+      if (phrases[0]) {
+        await phone
+          .text(phrases[0])
+          .evaluateAll(([first]) =>
+            first?.scrollIntoView({ block: 'nearest' }),
+          );
+      }
       await page.mouse.move(0, 0);
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme });
