@@ -2,7 +2,7 @@ import { Op, type Sequelize } from 'sequelize';
 import { Session } from '../db/models';
 import { hashNewPassword } from './passwords';
 import { lockAccountOf } from './reauthenticate';
-import type { Caller } from './sessions';
+import type { Caller } from './callers';
 
 /** Signs every other phone out. */
 export async function changePassword(

@@ -8,7 +8,7 @@ import { LINK_MINUTES } from '../../../core/signIn';
 import { fromNow } from '../db/clock';
 import { Session, type User } from '../db/models';
 import type { PasswordCheck } from './passwords';
-import type { Caller } from './sessions';
+import type { Caller } from './callers';
 import { findUser } from './users';
 
 /**

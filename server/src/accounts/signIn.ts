@@ -5,9 +5,10 @@ import { refuse } from '../../../core/refusals';
 import type { Context } from '../context';
 import { ROW_LOCK } from '../db/locks';
 import { User } from '../db/models';
+import type { Caller } from './callers';
 import { createLink, mailLink, spendLink } from './links';
 import { hashNewPassword, type PasswordCheck } from './passwords';
-import { startSession, type Caller } from './sessions';
+import { startSession } from './sessions';
 import { evictIfUnproven, findOrCreateUser } from './users';
 
 export async function signUp(

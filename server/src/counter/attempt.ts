@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { StaffCaller } from '../accounts/sessions';
+import type { StaffCaller } from '../accounts/callers';
 import type { CodeHasher, Hashes } from '../codes/hasher';
 import type { Call } from '../http/handlers';
 

@@ -1,4 +1,5 @@
 import { QueryTypes, type Sequelize, type Transaction } from 'sequelize';
+import { prepared } from '../db/prepared';
 import type { Attempt } from './attempt';
 import type { Scene, Shown } from './scene';
 
@@ -44,7 +45,8 @@ export const LOCK_AND_READ = /* sql */ `
     JOIN subscriptions subscription ON subscription.owner_id = key.owner_id
     JOIN partners partner ON partner.id = $partnerId
     JOIN users staff ON staff.id = $userId AND staff.partner_id = $partnerId
-    WHERE code.code_hash = ANY ($codeHashes)
+    WHERE code.id =
+      (SELECT id FROM access_codes WHERE code_hash = ANY ($codeHashes) LIMIT 1)
     FOR NO KEY UPDATE OF subscription, key, code, partner, staff
   ) locked`;
 
@@ -58,7 +60,7 @@ export async function lockByCode(
   { staff: { userId, partnerId }, fobCode, codeHashes }: Attempt,
   transaction: Transaction,
 ): Promise<Scene | null> {
-  const [row] = await db.query<Row>(LOCK_AND_READ, {
+  const [row] = await db.query<Row>(prepared('lock_and_read', LOCK_AND_READ), {
     bind: { userId, partnerId, codeHashes },
     type: QueryTypes.SELECT,
     nest: true,

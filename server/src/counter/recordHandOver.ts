@@ -9,6 +9,7 @@ import { subscriptionAt } from '../../../core/subscription';
 import { activeAt } from '../codes/find';
 import { revokeLeftoverReturn } from '../codes/revoke';
 import { AccessCode, Subscription } from '../db/models';
+import { prepared } from '../db/prepared';
 import type { Attempt } from './attempt';
 import type { Scene, Shown } from './scene';
 
@@ -18,7 +19,7 @@ export const RECORD = /* sql */ `
     UPDATE access_codes SET status = 'used', used_at = $now WHERE id = $codeId
   ), wake_return_code AS (
     UPDATE access_codes SET status = 'active', listed = true, created_at = $now
-    WHERE parent_code_id = $codeId AND status = 'dormant'
+    WHERE key_id = $keyId AND parent_code_id = $codeId AND status = 'dormant'
   ), move_key AS (
     UPDATE keys
     SET state = $state, state_since = $now, due_back_at = $dueBackAt,
@@ -69,7 +70,7 @@ export async function recordHandOver(
     await revokeLeftoverReturn(key.id, { now, transaction });
   }
 
-  await db.query(RECORD, {
+  await db.query(prepared('record', RECORD), {
     bind: {
       ...(await noticeOf(handOver, transaction)),
       notify: shown.notify[code.type],

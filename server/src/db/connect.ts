@@ -1,6 +1,7 @@
-import pg, { type ClientConfig } from 'pg';
+import type { ClientConfig } from 'pg';
 import { Sequelize } from 'sequelize';
 import { initModels } from './models';
+import { preparingDriver } from './prepared';
 
 const CONNECT_TIMEOUT_MS = 3_000;
 
@@ -21,7 +22,7 @@ export const WHILE_SERVING: Patience = {
 
 export function connect(url: string, patience: Patience = {}): Sequelize {
   return new Sequelize(url, {
-    dialectModule: pg,
+    dialectModule: preparingDriver,
     dialectOptions: {
       application_name: 'keygreet',
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,

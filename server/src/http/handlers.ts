@@ -4,7 +4,7 @@ import type {
   Reply,
   RouteName,
 } from '../../../core/api/routes';
-import type { Caller, StaffCaller } from '../accounts/sessions';
+import type { Caller, StaffCaller } from '../accounts/callers';
 
 interface CallerByAccess {
   public: Caller | null;

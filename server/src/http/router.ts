@@ -5,7 +5,7 @@ import { parseInput } from '../../../core/api/parse';
 import { accessRefusal, type Route } from '../../../core/api/route';
 import { ROUTES, type RouteName } from '../../../core/api/routes';
 import { enforce, refuse } from '../../../core/refusals';
-import { findCaller } from '../accounts/sessions';
+import { createCallerFinder } from '../accounts/callers';
 import type { Context } from '../context';
 import { withinDeadline } from './deadline';
 import type { Call, Handlers } from './handlers';
@@ -16,6 +16,7 @@ export function apiRouter(
   { db, settings }: Context,
   handlers: Handlers,
 ): Router {
+  const findCaller = createCallerFinder(db);
   const publicLimit = createRateLimit(db, {
     name: 'public',
     attempts: settings.PUBLIC_RATE_LIMIT,
@@ -32,7 +33,7 @@ export function apiRouter(
     }
 
     const token = /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '');
-    const caller = token?.[1] ? await findCaller(db, token[1]) : null;
+    const caller = token?.[1] ? await findCaller(token[1]) : null;
     enforce(accessRefusal(access, caller?.role));
 
     const sent: unknown = method === 'get' ? request.query : request.body;

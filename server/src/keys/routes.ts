@@ -1,5 +1,5 @@
 import type { Key as KeyReply } from '../../../core/api/keys';
-import type { Caller } from '../accounts/sessions';
+import type { Caller } from '../accounts/callers';
 import type { Context } from '../context';
 import { ownerScope, withOwnerLock, type OwnerLock } from '../db/locks';
 import type { Key } from '../db/models';

@@ -1,8 +1,9 @@
 import { QueryTypes } from 'sequelize';
 import type { Context } from '../context';
 
-/** Mails under way at once. Few, so that a backlog takes little from the counters. */
 const BATCH_SIZE = 5;
+/** A process this busy rests after each batch: a mail costs more than a hand-over. */
+const BUSY = 0.8;
 
 interface DueMail {
   id: string;
@@ -39,6 +40,7 @@ export async function mailNotifications(
 ): Promise<void> {
   const { db } = context;
   while (!stopping.aborted) {
+    const before = performance.eventLoopUtilization();
     const due = await db.query<DueMail>(CLAIM, { type: QueryTypes.SELECT });
     await Promise.all(
       due.map(async (mail) => {
@@ -46,7 +48,8 @@ export async function mailNotifications(
         await db.query(SETTLE, { bind: { id: mail.id, outcome } });
       }),
     );
-    if (due.length < BATCH_SIZE) return;
+    const { utilization } = performance.eventLoopUtilization(before);
+    if (due.length < BATCH_SIZE || utilization > BUSY) return;
   }
 }
 

@@ -2,7 +2,7 @@ import type { Server as HttpServer } from 'node:http';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import { PUSH_EVENT } from '../../../core/api/notifications';
 import { MAX_BODY_BYTES } from '../../../core/api/route';
-import { findCaller, type Caller } from '../accounts/sessions';
+import { createCallerFinder, type Caller } from '../accounts/callers';
 import type { Context } from '../context';
 import { Session } from '../db/models';
 import type { PushEvents, PushSender } from './pushSender';
@@ -25,9 +25,10 @@ export function socketPushSender(
     connectTimeout: 10_000,
   });
 
+  const findCaller = createCallerFinder(db);
   io.use((phone, next) => {
     const token: unknown = phone.handshake.auth.token;
-    findCaller(db, typeof token === 'string' ? token : '').then(
+    findCaller(typeof token === 'string' ? token : '').then(
       (caller) => {
         if (!caller) return next(new Error('unauthenticated'));
         phone.data = caller;
