@@ -8,7 +8,7 @@ import {
   restartApp,
   screen,
 } from '../support';
-import { goOffline } from './steps';
+import { goOffline } from '../support/session';
 
 async function hostOnKeys(before?) {
   const world = createWorld({ plan: 'host' });

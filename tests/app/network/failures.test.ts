@@ -1,6 +1,6 @@
 import { refusal } from '../../../core/refusals';
 import { createWorld, openApp, pass, press, screen } from '../support';
-import { isSignedOut, signIn } from './steps';
+import { isSignedOut, signIn } from '../support/session';
 
 const UNREACHABLE = /Can’t reach Keygreet/;
 

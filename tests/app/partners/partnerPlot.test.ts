@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { distanceKm } from '../../core/geo';
-import { circleAround, flatten } from '../../src/components/partners/globe';
-import { layOutPlot } from '../../src/components/partners/plotLayout';
+import { distanceKm } from '../../../core/geo';
+import { circleAround, flatten } from '../../../src/components/partners/globe';
+import { layOutPlot } from '../../../src/components/partners/plotLayout';
 
 const BOX = { width: 358, height: 240 };
 const LISBOA = { lat: 38.71, lng: -9.14 };

@@ -8,7 +8,7 @@ import {
   screen,
   type Phone,
   type World,
-} from '../support';
+} from '.';
 
 export const SHOWN_CODE = /^[2-9A-Z]{4} [2-9A-Z]{4}$/;
 

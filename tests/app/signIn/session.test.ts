@@ -17,7 +17,7 @@ import {
   signIn,
   signOut,
   stored,
-} from './steps';
+} from '../support/session';
 
 /** A host on Keys, with a key at the shop, a notice in the tray and codes in the keychain. */
 async function busyHost() {

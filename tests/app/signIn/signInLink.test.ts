@@ -16,7 +16,7 @@ import {
   mailLink,
   openLink,
   stored,
-} from './steps';
+} from '../support/session';
 
 const endedTokens = ({ line }) =>
   line

@@ -7,7 +7,7 @@ import {
   openTab,
   press,
   screen,
-} from './support';
+} from '../support';
 
 beforeEach(() => jest.setSystemTime(new Date('2027-01-07T12:00')));
 

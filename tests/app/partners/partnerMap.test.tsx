@@ -8,7 +8,7 @@ import {
   pass,
   press,
   screen,
-} from './support';
+} from '../support';
 
 const HERE = { lat: 38.7063, lng: -9.1437 };
 const kmNorth = (km) => ({ ...HERE, lat: HERE.lat + km / 111.195 });

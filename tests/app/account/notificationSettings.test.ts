@@ -7,7 +7,7 @@ import {
   press,
   screen,
 } from '../support';
-import { goOffline } from './steps';
+import { goOffline } from '../support/session';
 
 const PHONE_IS_SILENT = 'Notifications are off on this phone';
 

@@ -9,8 +9,8 @@ import {
   restartApp,
   screen,
 } from '../support';
-import savedByVersion1 from './fixtures/cacheVersion1.json';
-import { goOffline } from './steps';
+import savedByVersion1 from './cacheVersion1.json';
+import { goOffline } from '../support/session';
 
 /** Last online at 14:12, having opened nothing but Keys. */
 async function hostWhoWasOnline() {

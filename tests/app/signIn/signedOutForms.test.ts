@@ -1,4 +1,11 @@
-import { createWorld, fill, openApp, PASSWORD, press, screen } from './support';
+import {
+  createWorld,
+  fill,
+  openApp,
+  PASSWORD,
+  press,
+  screen,
+} from '../support';
 
 async function start() {
   const world = createWorld();

@@ -1,5 +1,5 @@
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
-import { darkTheme, lightTheme } from '../../src/theme/themes';
+import { darkTheme, lightTheme } from '../../../src/theme/themes';
 
 /** WCAG 2's relative luminance of `#RRGGBB`. */
 function luminance(hex) {

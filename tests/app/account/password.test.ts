@@ -9,7 +9,7 @@ import {
   press,
   screen,
 } from '../support';
-import { goOffline, lastLink, openLink } from './steps';
+import { goOffline, lastLink, openLink } from '../support/session';
 
 const NEW_PASSWORD = 'seven green shop doors';
 

@@ -9,7 +9,7 @@ import {
   restartApp,
   screen,
 } from '../support';
-import { goOffline, makeCodes, stored } from './steps';
+import { goOffline, makeCodes, stored } from '../support/session';
 
 async function keyAtShop() {
   const world = createWorld({ plan: 'host' });

@@ -3,7 +3,7 @@ import { AxiosError } from 'axios';
 import { Settings } from 'luxon';
 import { SectionList } from 'react-native';
 import { Calendar } from 'react-native-paper-dates';
-import { boundsOf } from '../../src/lib/period';
+import { boundsOf } from '../../../src/lib/period';
 import {
   createWorld,
   happen,
@@ -12,7 +12,7 @@ import {
   press,
   restartApp,
   screen,
-} from './support';
+} from '../support';
 
 /** Sets the phone's own clock, in whatever zone the tests run. */
 const setClock = (time) => jest.setSystemTime(new Date(time));

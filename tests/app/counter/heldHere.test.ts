@@ -1,4 +1,4 @@
-import { ALPHABET } from '../../core/characters';
+import { ALPHABET } from '../../../core/characters';
 import {
   createWorld,
   fill,
@@ -9,7 +9,7 @@ import {
   PASSWORD,
   press,
   screen,
-} from './support';
+} from '../support';
 
 const SEARCH = 'Search by fob code';
 

@@ -9,7 +9,7 @@ import {
   press,
   screen,
 } from '../support';
-import { isSignedOut, stored } from './steps';
+import { isSignedOut, stored } from '../support/session';
 
 async function askToDelete(
   world,

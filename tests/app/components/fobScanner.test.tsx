@@ -2,10 +2,10 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { render } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { createStandInPhone } from '../../dev/standIns/phone';
-import { FobScanner } from '../../src/components/fobs/FobScanner';
-import { ServicesContext } from '../../src/services';
-import { createWorld, happen } from './support';
+import { createStandInPhone } from '../../../dev/standIns/phone';
+import { FobScanner } from '../../../src/components/fobs/FobScanner';
+import { ServicesContext } from '../../../src/services';
+import { createWorld, happen } from '../support';
 
 const Stack = createStackNavigator();
 

@@ -1,8 +1,8 @@
 import { fireEvent, render } from '@testing-library/react-native';
-import { DateTimeField } from '../../src/components/ui';
-import { readTimeOfDay } from '../../src/lib/timeOfDay';
-import { ThemeProvider } from '../../src/theme';
-import { fill, happen, press, screen } from './support';
+import { DateTimeField } from '../../../src/components/ui';
+import { readTimeOfDay } from '../../../src/lib/timeOfDay';
+import { ThemeProvider } from '../../../src/theme';
+import { fill, happen, press, screen } from '../support';
 
 const VALUE = { year: 2027, month: 3, day: 27, hour: 2, minute: 30 };
 
