@@ -21,11 +21,13 @@ export function drawCharacters(randomInt: RandomInt): string {
   ).join('');
 }
 
+export function withoutInvisible(typed: string): string {
+  return typed.replace(INVISIBLE, '');
+}
+
 /** Typed text in upper case and normal width, split at its spaces and dashes. */
 export function typedGroups(typed: string): string[] {
-  return typed
-    .normalize('NFKC')
-    .replace(INVISIBLE, '')
+  return withoutInvisible(typed.normalize('NFKC'))
     .replace(/[a-z]/g, (letter) => letter.toUpperCase())
     .split(SEPARATORS)
     .filter(Boolean);

@@ -5,7 +5,7 @@ import { refusal, type Refusal } from './refusals';
 import type { CodeWindow } from './window';
 
 export const MAX_FAILED_ATTEMPTS = 5;
-export const MAX_ACTIVE_CODES = 100;
+const MAX_ACTIVE_CODES = 100;
 /** How many used, expired and revoked codes a key lists after its active ones. */
 export const ENDED_CODES_LISTED = 20;
 

@@ -1,6 +1,6 @@
 import { refusal, type Refusal } from './refusals';
 
-export const MAX_DAYS_AHEAD = 30;
+const MAX_DAYS_AHEAD = 30;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** A code is valid while `validFrom <= now < expiresAt`. */

@@ -4,7 +4,7 @@ import { noticeEvent, notifySchema } from './notifications';
 import { partnerSchema } from './partners';
 
 export const PASSWORD_MIN = 12;
-export const PASSWORD_MAX = 128;
+const PASSWORD_MAX = 128;
 
 const role = z.enum(['owner', 'partner_staff', 'admin']);
 export type Role = z.infer<typeof role>;
@@ -46,7 +46,7 @@ export const signInSchema = z.object({
 export const linkRequestSchema = z.object({ email });
 
 export const linkRedemptionSchema = z.object({
-  token: text().min(1, 'This is required'),
+  token: text().trim().min(1, 'This is required'),
 });
 
 export const accountChangeSchema = z.object({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withoutInvisible } from '../characters';
 import { email, id, line, text } from './fields';
 import { businessName, city, openingHours } from './partners';
 
@@ -10,10 +11,7 @@ const EXTENSION = /[ ,]*(x|ext\.?|extension|#) ?\d{1,6}$/i;
  */
 const phoneNumber = line(40)
   .overwrite((value) =>
-    value
-      .normalize('NFKC')
-      .replace(/[\u200e\u200f\u202a-\u202e]/g, '')
-      .replace(/[\u2010-\u2015]/g, '-'),
+    withoutInvisible(value.normalize('NFKC')).replace(/[\u2010-\u2015]/g, '-'),
   )
   .min(1, 'Enter a phone number')
   .refine(

@@ -21,7 +21,9 @@ export const codeSchema = z
     parentCodeId: id.nullable(),
     canReplace: z
       .boolean()
-      .describe('On a revoked code: failed attempts locked its holder out.'),
+      .describe(
+        'Unexpired, and active or revoked by failed attempts or the operator.',
+      ),
   })
   .meta({ id: 'Code' });
 export type Code = z.infer<typeof codeSchema>;
@@ -39,8 +41,9 @@ export type Issued = z.infer<typeof issuedSchema>;
 
 export const recipientNickname = line(40);
 
+/** Strict, because a misspelt `validFrom` would make a code that works at once. */
 export const newCodeSchema = z
-  .object({
+  .strictObject({
     type: z.enum(['pickup', 'deposit'], 'Use pickup or deposit'),
     expiresAt: instant,
     validFrom: instant.nullish(),

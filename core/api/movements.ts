@@ -1,8 +1,15 @@
 import { z } from 'zod';
 import { action } from './codes';
-import { id, instant, text, timestamp, wholeNumberText } from './fields';
+import {
+  id,
+  instant,
+  instantInQuery,
+  text,
+  timestamp,
+  wholeNumberText,
+} from './fields';
 
-export const movementSchema = z
+const movementSchema = z
   .object({
     id,
     keyId: id,
@@ -41,8 +48,8 @@ const cursor = text().transform((value, context) => {
 
 export const movementFilterSchema = z.object({
   keyId: id.optional(),
-  from: instant.optional(),
-  to: instant.optional(),
+  from: instantInQuery.optional(),
+  to: instantInQuery.optional(),
   cursor: cursor.optional(),
   limit: wholeNumberText(1, 200).default(50),
 });

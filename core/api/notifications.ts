@@ -26,7 +26,7 @@ export const NOTIFY_OF_ALL: NotifySwitches = {
   failed_attempts: true,
 };
 
-export const noticeSchema = z
+const noticeSchema = z
   .object({
     id,
     event: noticeEvent,

@@ -89,6 +89,11 @@ onBothServers((world) => {
         { type: 'deposit', allowReturn: true },
         invalid('allowReturn', 'pickup'),
       ],
+      [
+        'valid at once because its start was misspelt',
+        { valid_from: inHours(20) },
+        invalid('body', 'valid_from'),
+      ],
     ])('can’t be %s', async (_name, terms, refusal) => {
       const { owner, key } = await world.keyWithOwner();
       expect(await refused(askForCode(owner, key, terms))).toEqual(refusal);
