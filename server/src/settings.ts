@@ -2,11 +2,53 @@ import { z } from 'zod';
 import { text, wholeNumberText } from '../../core/api/fields';
 import { parseInput } from '../../core/api/parse';
 
-const address = (protocol: RegExp, example: string): z.ZodType<string> =>
-  text().pipe(z.url({ protocol, error: `Use an address like ${example}` }));
+const address = (
+  protocol: RegExp,
+  example: string,
+): z.ZodType<string, string> =>
+  text().pipe(
+    z.url({
+      protocol,
+      normalize: true,
+      error: `Use an address like ${example}`,
+    }),
+  );
+
+function isEscaped(url: string): boolean {
+  try {
+    decodeURIComponent(url);
+  } catch {
+    return false;
+  }
+  // A bare / ? or # ends the host early, and the user name then passes for it.
+  return !/:\/\/.*[/?#].*@/.test(url);
+}
+
+const mayHoldPassword = text().refine(
+  isEscaped,
+  'In a user name or password, write / ? # % @ as %2F %3F %23 %25 %40',
+);
+
+/** psql also reads these after the "?", where Sequelize would pass them over. */
+function withQueryInPlace(databaseUrl: string): string {
+  const url = new URL(databaseUrl);
+  url.hostname ||= 'localhost';
+  for (const [name, part] of [
+    ['user', 'username'],
+    ['password', 'password'],
+    ['port', 'port'],
+    ['dbname', 'pathname'],
+  ] as const) {
+    const value = url.searchParams.get(name);
+    if (value) url[part] = encodeURIComponent(value);
+  }
+  return url.href;
+}
 
 const databaseSettings = z.object({
-  DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user@host/keygreet'),
+  DATABASE_URL: mayHoldPassword
+    .pipe(address(/^postgres(ql)?$/, 'postgres://user@host/keygreet'))
+    .transform(withQueryInPlace),
 });
 
 const serverSettings = databaseSettings.extend({
@@ -17,7 +59,9 @@ const serverSettings = databaseSettings.extend({
       'Use 32 characters or more, for each secret of a "new,old" pair',
     )
     .pipe(z.tuple([z.string()], z.string())),
-  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host'),
+  SMTP_URL: mayHoldPassword.pipe(
+    address(/^smtps?$/, 'smtps://user:password@host'),
+  ),
   MAIL_FROM: text().regex(
     /\S@\S/,
     'Use an e-mail address, like "Keygreet <hello@example.com>"',

@@ -1,4 +1,9 @@
-import { QueryTypes, type Sequelize, type Transaction } from 'sequelize';
+import {
+  ConnectionError,
+  QueryTypes,
+  type Sequelize,
+  type Transaction,
+} from 'sequelize';
 import { Umzug, type UmzugStorage } from 'umzug';
 import { connect } from './connect';
 import { takeTurn } from './locks';
@@ -42,6 +47,12 @@ export async function migrate(databaseUrl: string): Promise<string[]> {
       }).up();
       return applied.map(({ name }) => name);
     });
+  } catch (cause) {
+    if (cause instanceof ConnectionError) throw cause;
+    throw new Error(
+      `DATABASE_URL: Can't migrate (${(cause as Error).message}). Keygreet needs a UTF8 database to itself, owned by this user`,
+      { cause },
+    );
   } finally {
     await db.close();
   }
