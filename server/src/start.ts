@@ -21,6 +21,9 @@ import {
 } from './notifications/pushDelivery';
 import { socketPushSender } from './notifications/socketPush';
 
+/** Proxies keep an idle connection for a minute, and answer 502 if it closes under a call. */
+const KEEP_ALIVE_MS = 75_000;
+
 const JOBS: Job[] = [
   {
     name: 'expire codes',
@@ -33,10 +36,7 @@ const JOBS: Job[] = [
 ];
 
 /** What an entry point hands in. */
-export interface ServerParts extends Pick<
-  Context,
-  'settings' | 'log' | 'receipts'
-> {
+interface ServerParts extends Pick<Context, 'settings' | 'log' | 'receipts'> {
   /** Keygreet's own socket, unless a push vendor's sender is handed in. */
   push?: PushSenderFactory;
 }
@@ -66,7 +66,10 @@ export async function startServer({
   };
   await checkSecrets(context);
 
-  const server = createServer(createApp(context));
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_MS },
+    createApp(context),
+  );
   const delivery = await createPushDelivery(context, push, server);
   await once(server.listen(settings.PORT, settings.HOST), 'listening');
   const stopJobs = startJobs(context, [...JOBS, delivery.job]);

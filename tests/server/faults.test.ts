@@ -127,7 +127,7 @@ test.each([
   },
 );
 
-test('a shutdown lets a Confirm under way finish', async () => {
+test('a shutdown lets a Confirm under way finish, also when npm repeats the signal', async () => {
   const { owner, staff, key } = await keyWithOwner(server);
   const code = await issue(owner, key, 'deposit');
 
@@ -137,6 +137,7 @@ test('a shutdown lets a Confirm under way finish', async () => {
     await waitingForLocks(deployment.db, 1);
     stopping = server.stop();
     await eventually(() => expect(owner.health()).rejects.toThrow());
+    void server.stop();
   });
 
   expect(await confirming).toBe('ok');

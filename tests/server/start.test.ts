@@ -1,5 +1,7 @@
+import { withConnection } from '../../dev/database';
 import { AccessCode } from '../../server/src/db/models';
 import { outcome } from './support/client';
+import { createTestDatabase, dropDatabase } from './support/database';
 import { useDeployment } from './support/deployment';
 import { failToStart, runOperator, spawnServer } from './support/processes';
 import { proxyDatabase } from './support/proxy';
@@ -50,12 +52,32 @@ test('so does a database that can’t be reached', async () => {
   );
 });
 
+test('so does a database that can’t be migrated', async () => {
+  const DATABASE_URL = await createTestDatabase();
+  await withConnection(DATABASE_URL, (client) =>
+    client.query('CREATE TABLE users ()'),
+  );
+  const refused = await failToStart({
+    ...deployment.environment,
+    DATABASE_URL,
+  });
+  await dropDatabase(DATABASE_URL);
+  expectOneLineAbout('DATABASE_URL', refused);
+  expect(refused.stderr).toContain('"users" already exists');
+});
+
 test('so does a port that is taken', async () => {
   const { port } = await spawnServer(deployment.environment);
   expectOneLineAbout(
     'HOST, PORT',
     await failToStart({ ...deployment.environment, PORT: port }),
   );
+});
+
+test('an idle connection stays open for longer than a proxy keeps it', async () => {
+  const { baseURL } = await spawnServer(deployment.environment);
+  const { headers } = await fetch(`${baseURL}/health`);
+  expect(headers.get('Keep-Alive')).toBe('timeout=75');
 });
 
 test('live codes and lost replies survive a rotation of CODE_SECRET', async () => {
