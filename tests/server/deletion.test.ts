@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { Movement } from '../../server/src/db/models';
 import { ok } from './support/client';
 import { dumpDatabase } from './support/database';
@@ -42,6 +43,9 @@ test('after a deletion, a dump of the database holds nothing of that owner', asy
   await ok(owner.deleteAccount({ abandonKeys: true }));
 
   expect(await tracesLeft()).toEqual([]);
+  expect(await dumpDatabase(server.databaseUrl)).not.toContain(
+    hash('sha256', owner.email),
+  );
   const anonymous = {
     ownerId: null,
     keyId: null,

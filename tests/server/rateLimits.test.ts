@@ -1,5 +1,6 @@
 import { clientFor, ok, outcome } from './support/client';
 import { useDeployment } from './support/deployment';
+import { eventually } from './support/eventually';
 import { spawnServer } from './support/processes';
 import { newEmail } from './support/rows';
 import { tally, times } from './support/stage';
@@ -54,7 +55,7 @@ test('an address gets ten wrong passwords across processes, and any number of ri
   );
   const account = { email: newEmail(), password: 'a long enough password' };
   await ok(clients[0].signUp(account));
-  for (let n = 0; n < 11; n++) await ok(clients[n % 2].signIn(account));
+  await times(24, (n) => ok(clients[n % 2].signIn(account)));
 
   const guesses = await times(16, (n) =>
     outcome(clients[n % 2].signIn({ ...account, password: `guess ${n}` })),
@@ -64,4 +65,15 @@ test('an address gets ten wrong passwords across processes, and any number of ri
     error: 'rate_limited',
     reason: 'Too many attempts. Try again in 15 minutes',
   });
+});
+
+test('a limit that can’t be counted refuses the call, and the log says why', async () => {
+  const { baseURL, log } = await spawnServer(deployment.environment);
+  await deployment.db.query('ALTER TABLE rate_limits RENAME TO mislaid');
+  const { status } = await redeemFrom('192.0.2.1', { baseURL });
+  await deployment.db.query('ALTER TABLE mislaid RENAME TO rate_limits');
+
+  expect(status).toBe(503);
+  await eventually(() => expect(log()).toContain('"status":503'));
+  expect(log()).toContain('does not exist');
 });

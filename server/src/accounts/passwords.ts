@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { dictionary } from '@zxcvbn-ts/language-common';
-import type { Sequelize } from 'sequelize';
 import {
   commonPasswordRefusal,
   normalised,
   WRONG_PASSWORDS,
 } from '../../../core/passwords';
 import { enforce } from '../../../core/refusals';
+import type { Context } from '../context';
 import { createRateLimit } from '../http/rateLimit';
 
 const COMMON = new Set(dictionary['passwords-common']);
@@ -27,18 +27,34 @@ export type PasswordCheck = (
  * Allows ten wrong passwords an address in 15 minutes. An attempt is counted
  * before it is checked, so that a burst of guesses can't outrun the count.
  */
-export function createPasswordCheck(db: Sequelize): PasswordCheck {
+export function createPasswordCheck({ db, hasher }: Context): PasswordCheck {
   const limit = createRateLimit(db, { name: 'password', ...WRONG_PASSWORDS });
   // An address with no password takes as long to refuse as any other.
   const decoy = hash(randomUUID());
 
-  return async ({ email, passwordHash }, password) => {
-    await limit.spend(email);
+  return oneAtATime(async ({ email, passwordHash }, password) => {
+    // The count outlives a deleted account, and a bare hash would still name it.
+    const [who] = hasher.hashes(email);
+    await limit.spend(who);
     const right = await verify(
       passwordHash ?? (await decoy),
       normalised(password),
     );
-    if (right) await limit.refund(email);
+    if (right) await limit.refund(who);
     return right;
+  });
+}
+
+/** Checks of one address take turns, or right passwords under way would fill its count. */
+function oneAtATime(check: PasswordCheck): PasswordCheck {
+  const lastInLine = new Map<string, Promise<boolean>>();
+  return (account, password) => {
+    const { email } = account;
+    const run = (): Promise<boolean> => check(account, password);
+    const turn = lastInLine.get(email)?.then(run, run) ?? run();
+    lastInLine.set(email, turn);
+    return turn.finally(() => {
+      if (lastInLine.get(email) === turn) lastInLine.delete(email);
+    });
   };
 }

@@ -23,7 +23,7 @@ export function accountRoutes(
   | 'deleteAccount'
 > {
   const { db } = context;
-  const checkPassword = createPasswordCheck(db);
+  const checkPassword = createPasswordCheck(context);
   return {
     signUp: ({ input }) => signUp(context, input),
     signIn: ({ input }) => signInByPassword(db, checkPassword, input),

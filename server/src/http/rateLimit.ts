@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import type { Sequelize } from 'sequelize';
-import { rateLimited, refuse } from '../../../core/refusals';
+import { ConnectionError, type Sequelize } from 'sequelize';
+import { rateLimited } from '../../../core/refusals';
 
-export interface RateLimit {
+interface RateLimit {
   /** Counts one attempt, and refuses it if it is one too many. */
   spend: (who: string) => Promise<void>;
   /** Takes back an attempt that turned out not to count. */
@@ -25,16 +25,17 @@ export function createRateLimit(
     duration: limit.seconds,
   });
 
-  // Keeps e-mail and IP addresses out of the table.
+  // Fits the column whatever a caller claims to be, and is no plain address.
   const keyOf = (who: string): string => hash('sha256', who);
 
   async function settle(counting: Promise<RateLimiterRes>): Promise<void> {
     try {
       await counting;
     } catch (error) {
-      if (error instanceof RateLimiterRes)
-        throw rateLimited(error.msBeforeNext);
-      refuse('unavailable');
+      // The limiter queries through the driver, so its errors aren't Sequelize's.
+      throw error instanceof RateLimiterRes
+        ? rateLimited(error.msBeforeNext)
+        : new ConnectionError(error as Error);
     }
   }
 
