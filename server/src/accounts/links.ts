@@ -4,6 +4,7 @@ import { LINK_MINUTES, MAX_OPEN_LINKS } from '../../../core/signIn';
 import type { Context } from '../context';
 import { databaseNow, fromNow } from '../db/clock';
 import { SignInLink } from '../db/models';
+import { AddressRefused } from '../mail/mailer';
 import { drawToken, hashToken } from './tokens';
 
 /** Longer than the mailer waits, so a slow mail is not overtaken by a second. */
@@ -57,7 +58,7 @@ export async function mailLink(
   { email, token }: PlainLink,
 ): Promise<void> {
   const warn = (err: unknown): void => log.warn({ err }, 'link not mailed');
-  const sent = await mailer
+  const worthRetrying = await mailer
     .send(email, {
       title: 'Sign in to Keygreet',
       paragraphs: [
@@ -70,9 +71,15 @@ export async function mailLink(
       },
       footnote: 'If you didn’t ask for this, you can ignore it.',
     })
-    .then(() => true, warn);
+    .then(
+      () => false,
+      (error: unknown) => {
+        warn(error);
+        return !(error instanceof AddressRefused);
+      },
+    );
   await SignInLink.update(
-    { resendAt: sent ? null : fromNow(RETRY_SECONDS, 'seconds') },
+    { resendAt: worthRetrying ? fromNow(RETRY_SECONDS, 'seconds') : null },
     { where: { tokenHash: hashToken(token) } },
   ).catch(warn);
 }
