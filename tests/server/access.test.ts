@@ -95,3 +95,10 @@ test('an owner’s lists hold nothing of another owner', async () => {
   expect((await other.listMovements()).body.movements).toEqual([]);
   expect((await other.listNotifications()).body.notifications).toEqual([]);
 });
+
+test('the sign-in page may load its script where PUBLIC_URL is plain http', async () => {
+  const { headers } = await fetch(`${server.baseURL}/auth/link`);
+  const policy = headers.get('Content-Security-Policy');
+  expect(policy).toContain("script-src 'self'");
+  expect(policy).not.toContain('upgrade-insecure-requests');
+});

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { contentSecurityPolicy } from 'helmet';
 import { appLinkFor, LINK_MINUTES } from '../../../core/signIn';
 import { letterAsHtml } from '../mail/letter';
 
@@ -27,12 +28,17 @@ const SCRIPT = /* js */ `
   }
 `;
 
+// Helmet's default would send a phone to https for the script of an http PUBLIC_URL.
+const POLICY = contentSecurityPolicy({
+  directives: { upgradeInsecureRequests: null },
+});
+
 /**
  * Where a mailed link lands. Its token is in the fragment, so it never reaches
  * a server's log, and a mail scanner that opens the page spends nothing.
  */
 export const linkPage = Router()
-  .get('/auth/link', (_request, response) => response.send(PAGE))
+  .get('/auth/link', POLICY, (_request, response) => response.send(PAGE))
   .get('/auth/link.js', (_request, response) =>
     response.type('js').send(SCRIPT),
   );
