@@ -8,6 +8,7 @@ import {
 import { makeStyles, radius, size, space, useTheme } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useJustShown } from './useJustShown';
 
 const INKS = {
   primary: 'onAccent',
@@ -25,6 +26,8 @@ export interface ButtonProps {
   busy?: boolean;
   disabled?: boolean;
   compact?: boolean;
+  /** Takes no press in its first moment, so a double tap on what was here before can't reach it. */
+  deliberate?: boolean;
   /** The label's colour, for a button on a tinted ground. */
   ink?: string;
   'aria-label'?: string;
@@ -39,12 +42,14 @@ export function Button({
   busy = false,
   disabled = false,
   compact = false,
+  deliberate = false,
   ink,
   'aria-label': name = label,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const justShown = useJustShown(deliberate ? label : undefined);
   const color = disabled
     ? colors.textSecondary
     : (ink ?? colors[INKS[variant]]);
@@ -66,7 +71,7 @@ export function Button({
     <Touchable
       aria-label={name}
       aria-busy={busy}
-      disabled={disabled || busy}
+      disabled={disabled || busy || justShown}
       onPress={press}
       style={[
         styles.button,

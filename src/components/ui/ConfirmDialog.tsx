@@ -58,6 +58,7 @@ export function ConfirmDialog({
           {children}
           <View style={styles.buttons}>
             <Button
+              deliberate
               label={confirmLabel}
               variant={danger ? 'danger' : 'primary'}
               busy={busy}

@@ -1,6 +1,7 @@
 import {
   comeToFront,
   createWorld,
+  doubleTap,
   fill,
   happen,
   openApp,
@@ -69,6 +70,15 @@ test.each([
   await press(answer);
 
   expect(await exists(world)).toBe(kept);
+});
+
+test('a double tap doesn’t answer the second question too', async () => {
+  const world = createWorld();
+  await world.handOver(await world.addKey(), 'deposit');
+  await askToDelete(world);
+  await doubleTap('Delete for good', 'Delete anyway');
+
+  expect(await exists(world)).toBe(true);
 });
 
 test('a slow reply still ends with word of the deletion', async () => {

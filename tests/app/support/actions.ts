@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 /** Long enough for a screen's transition, and shorter than any toast. */
 const SETTLE_MS = 600;
+const DOUBLE_TAP_MS = 250;
 
 /** Lets time pass on the fake clock, which the app and the server share. */
 export async function pass(ms: number) {
@@ -23,6 +24,16 @@ export async function press(name: string | RegExp, role = 'button') {
     name,
   });
   await happen(() => void fireEvent.press(control));
+}
+
+/** A double tap on `first`, whose second touch lands on the button that took its place. */
+export async function doubleTap(first: string, second: string) {
+  for (const name of [first, second]) {
+    const button = screen.getByRole('button', { name });
+    await act(async () => void fireEvent.press(button));
+    await pass(DOUBLE_TAP_MS);
+  }
+  await happen();
 }
 
 export const openTab = (name: string) => press(new RegExp(`^${name}, tab`));
