@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CameraProblem } from '../../components/fobs/CameraNotice';
 import { HeldBadge } from '../../components/fobs/HeldBadge';
-import { ConfirmDialog, Screen } from '../../components/ui';
+import { Banner, ConfirmDialog, Screen } from '../../components/ui';
 import { useRemote } from '../../hooks/useRemote';
 import { useListHeldFobsQuery } from '../../store/api/counter';
 import { CodeStep } from './CodeStep';
@@ -29,7 +29,8 @@ export function Counter(): ReactElement {
     if (visit.stage === 'unknown') setAskingToLeave(true);
     else goTo(NEXT_VISITOR);
   }
-  useAndroidBack(visit.stage !== 'fob', startOver);
+  const codeKept = visit.stage === 'fob' && visit.code !== '';
+  useAndroidBack(visit.stage !== 'fob' || codeKept, startOver);
 
   const outcome = visit.stage !== 'fob' && visit.stage !== 'code' && visit;
   return (
@@ -48,6 +49,13 @@ export function Counter(): ReactElement {
         )
       }
     >
+      {codeKept && (
+        <Banner
+          tone="neutral"
+          message={t('fob.codeKept')}
+          action={{ label: t('startOver'), onPress: startOver }}
+        />
+      )}
       {visit.stage === 'fob' && (
         <FobStep
           cameraProblem={cameraProblem}

@@ -52,7 +52,7 @@ export function OutcomeButtons({
   const { label, take } = nextStep(outcome, flow);
   return (
     <>
-      <Button label={t(label)} busy={flow.busy} onPress={take} />
+      <Button deliberate label={t(label)} busy={flow.busy} onPress={take} />
       {label !== 'nextVisitor' && (
         <Button
           variant="text"

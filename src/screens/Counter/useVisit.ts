@@ -1,18 +1,18 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useRef, useState } from 'react';
-import type { Action } from '../../../core/api/codes';
 import type { Presented } from '../../../core/api/counter';
 import {
   useConfirmCodeMutation,
   useValidateCodeMutation,
+  type Press,
 } from '../../store/api/counter';
 import { toFailure } from '../../store/failure';
 import {
   afterFailedCheck,
   afterFailedConfirm,
   NEXT_VISITOR,
+  type Confirmable,
   type Outcome,
-  type Press,
   type Visit,
 } from './visit';
 
@@ -25,7 +25,7 @@ export interface VisitFlow {
   busy: boolean;
   goTo: (visit: Visit) => void;
   check: (attempt: Attempt) => void;
-  confirm: (attempt: Attempt & { action: Action }) => void;
+  confirm: (outcome: Confirmable) => void;
 }
 
 const pressOf = ({
@@ -55,7 +55,8 @@ export function useVisit(): VisitFlow {
     });
   }
 
-  async function check(press: Press): Promise<Outcome> {
+  async function check(attempt: Attempt): Promise<Outcome> {
+    const press = pressOf(attempt);
     try {
       const approval = await validateCode(press).unwrap();
       return { stage: 'approved', code: press.code, ...approval };
@@ -64,11 +65,12 @@ export function useVisit(): VisitFlow {
     }
   }
 
-  async function confirm(press: Press, action: Action): Promise<Outcome> {
+  async function confirm(outcome: Confirmable): Promise<Outcome> {
+    const press = pressOf(outcome);
     try {
       return { stage: 'recorded', ...(await confirmCode(press).unwrap()) };
     } catch (caught) {
-      return afterFailedConfirm(press, action, toFailure(caught));
+      return afterFailedConfirm(outcome, press, toFailure(caught));
     }
   }
 
@@ -77,7 +79,7 @@ export function useVisit(): VisitFlow {
     goTo(visit) {
       if (!calling.current) setState({ visit, busy: false });
     },
-    check: (attempt) => call(() => check(pressOf(attempt))),
-    confirm: (attempt) => call(() => confirm(pressOf(attempt), attempt.action)),
+    check: (attempt) => call(() => check(attempt)),
+    confirm: (outcome) => call(() => confirm(outcome)),
   };
 }

@@ -2,10 +2,8 @@ import type { Action } from '../../../core/api/codes';
 import type { Presented, Receipt } from '../../../core/api/counter';
 import type { Refusal } from '../../../core/refusals';
 import type { CounterRefusalName } from '../../../core/verdict';
+import type { Press } from '../../store/api/counter';
 import type { Failure } from '../../store/failure';
-
-/** One press of Check code or Confirm. Try again sends the very same one. */
-export type Press = Presented & { idempotencyKey: string };
 
 /** What the server made of a fob and a code, or that it didn't say. */
 export type Outcome =
@@ -16,6 +14,8 @@ export type Outcome =
   // Confirm got no reply, so the hand-over may or may not be recorded.
   | ({ stage: 'unknown'; action: Action } & Press)
   | ({ stage: 'recorded' } & Receipt);
+
+export type Confirmable = Extract<Outcome, { stage: 'approved' | 'unknown' }>;
 
 /** How far one visitor has come. `code` is what the code entry starts with. */
 export type Visit =
@@ -69,12 +69,14 @@ export function afterFailedCheck(press: Press, failure: Failure): Outcome {
     : { stage: 'unverified', failure, ...press };
 }
 
+/** Once a result is unknown, only a verdict or a receipt makes it known. */
 export function afterFailedConfirm(
+  { stage, action }: Confirmable,
   press: Press,
-  action: Action,
   failure: Failure,
 ): Outcome {
-  return failure.error === 'no_connection'
+  const inDoubt = stage === 'unknown' || failure.error === 'no_connection';
+  return inDoubt && !isVerdict(failure)
     ? { stage: 'unknown', action, ...press }
     : afterFailedCheck(press, failure);
 }

@@ -1,8 +1,9 @@
-import type { Reply, Sent } from '../../../core/api/routes';
+import type { Presented } from '../../../core/api/counter';
+import type { Reply } from '../../../core/api/routes';
 import { api } from './api';
 
-/** Try again repeats a press with the same key, so nothing is recorded twice. */
-type Press = Sent<'confirmCode'> & { idempotencyKey: string };
+/** One press of Check code or Confirm. Try again sends the very same one. */
+export type Press = Presented & { idempotencyKey: string };
 
 export const {
   useValidateCodeMutation,

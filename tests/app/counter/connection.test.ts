@@ -1,7 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 import { IDEMPOTENCY_HEADER } from '../../../core/api/counter';
 import { refusal } from '../../../core/refusals';
-import { happen, openTab, pass, press, screen } from '../support';
+import { doubleTap, happen, openTab, pass, press, screen } from '../support';
 import { startVisit, verdict } from './visit';
 
 const keysSent = ({ line }, route) =>
@@ -107,4 +107,26 @@ test('a rate limit doesn’t turn the visitor away', async () => {
   expect(verdict()).toHaveTextContent(/Too many attempts/);
   await press('Try again');
   expect(verdict()).toHaveTextContent(/^OK/);
+});
+
+test('a result stays unknown until a verdict or a receipt settles it', async () => {
+  const { phone, present } = await startVisit();
+  await present();
+  phone.line.loseReply('confirmCode');
+  await press('Confirm');
+  phone.line.answerWith('confirmCode', 429, refusal('rate_limited'));
+  await press('Try again');
+  expect(verdict()).toHaveTextContent(/^Result unknown/);
+
+  await press('Try again');
+  expect(verdict()).toHaveTextContent(/^Hand over the key/);
+});
+
+test('a double tap on Try again doesn’t confirm an OK that nobody has read', async () => {
+  const { phone, present, onRecord } = await startVisit();
+  phone.line.loseReply('validateCode');
+  await present();
+  await doubleTap('Try again', 'Confirm');
+
+  expect(await onRecord()).toMatchObject({ status: 'active' });
 });
