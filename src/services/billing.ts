@@ -22,6 +22,9 @@ export type PurchaseResult =
 export interface BillingService {
   getPlans: () => Promise<PlanOffer[]>;
   purchase: (plan: PaidPlanName) => Promise<PurchaseResult>;
-  /** The subscription that the store holds for this person, if any. */
+  /**
+   * The subscription that the store holds for this person, if any. It is also
+   * asked before each purchase, so it must not prompt.
+   */
   restore: () => Promise<Purchase | null>;
 }

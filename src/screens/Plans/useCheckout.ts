@@ -47,15 +47,21 @@ export function useCheckout(
     const { data, error } = await choosePlan(purchase);
     if (data) return data;
     const failure = toFailure(error);
-    return failure.error === 'no_connection'
-      ? unanswered
-      : { kind: 'refused', reason: failure.reason };
+    // Any other failure says nothing of the purchase.
+    return failure.error === 'bad_receipt'
+      ? { kind: 'refused', reason: failure.reason }
+      : unanswered;
   }
 
   async function buy(
     store: BillingService,
     plan: PaidPlanName,
   ): Promise<Plan | Setback> {
+    // The store remembers an unreported payment when this screen no longer does.
+    const earlier = await recover(store);
+    if (!('kind' in earlier)) return earlier;
+    if (earlier.kind === 'restoreFailed') return { kind: 'failure' };
+
     const result = await store.purchase(plan).catch(() => null);
     return result?.outcome === 'success'
       ? report(result.purchase, { kind: 'unreported' })

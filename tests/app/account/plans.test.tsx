@@ -1,3 +1,4 @@
+import { refusal } from '../../../core/refusals';
 import {
   comeToFront,
   createWorld,
@@ -6,6 +7,7 @@ import {
   openApp,
   openTab,
   press,
+  restartApp,
   screen,
 } from '../support';
 
@@ -140,10 +142,17 @@ describe('subscribing', () => {
 
 describe('Restore', () => {
   test.each([
-    ['report', ({ line }) => line.answerWith('choosePlan', 502, 'Bad gateway')],
-    ['reply', ({ line }) => line.loseReply('choosePlan')],
+    [
+      'report was lost',
+      ({ line }) => line.answerWith('choosePlan', 502, 'Bad gateway'),
+    ],
+    [
+      'report met a rate limit',
+      ({ line }) => line.answerWith('choosePlan', 429, refusal('rate_limited')),
+    ],
+    ['reply was lost', ({ line }) => line.loseReply('choosePlan')],
   ])(
-    'recovers a purchase whose %s was lost, and nobody pays twice',
+    'recovers a purchase whose %s, and nobody pays twice',
     async (_, mishap) => {
       await openPlans(createWorld(), mishap);
       await press('Subscribe to Host');
@@ -155,6 +164,31 @@ describe('Restore', () => {
       expect(screen.queryByText(/You have paid|as it was/)).toBeNull();
     },
   );
+
+  test('runs before any purchase, so a restart can’t make anyone pay twice', async () => {
+    const world = createWorld();
+    const dropReport = ({ line }) => line.answerWith('choosePlan', 502, '');
+    const earlier = await openPlans(world, dropReport);
+    await press('Subscribe to Host');
+
+    const { billing } = await restartApp(world, earlier, dropReport);
+    const purchase = jest.spyOn(billing.service, 'purchase');
+    await openTab('Account');
+    await press(/Plans/);
+    await press('Subscribe to Host');
+    expectToSee('This month on Free');
+    await press('Subscribe to Host');
+
+    expectToSee('This month on Host');
+    expect(purchase).not.toHaveBeenCalled();
+  });
+
+  test('doesn’t stand in the way of buying another plan', async () => {
+    await openPlans(createWorld());
+    await press('Subscribe to Host');
+    await press('Subscribe to Pro');
+    expectToSee('This month on Pro');
+  });
 
   test('says when the store holds nothing new', async () => {
     await openPlans(createWorld());
