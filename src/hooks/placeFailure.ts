@@ -2,6 +2,10 @@ import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import type { RefusalName } from '../../core/refusals';
 import { fieldProblemOf, toFailure } from '../store/failure';
 
+export type FieldsByRefusal<Values> = Partial<
+  Record<RefusalName, Path<Values>>
+>;
+
 /**
  * Shows a refusal beside the field that it is about, and says whether it found
  * one. An `invalid` refusal names its own field; `fields` names it for others.
@@ -9,7 +13,7 @@ import { fieldProblemOf, toFailure } from '../store/failure';
 export function placeFailure<Values extends FieldValues>(
   caught: unknown,
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
-  fields: Partial<Record<RefusalName, Path<NoInfer<Values>>>> = {},
+  fields: FieldsByRefusal<NoInfer<Values>> = {},
 ): boolean {
   const failure = toFailure(caught);
   if (failure.error === 'no_connection') return false;

@@ -14,7 +14,7 @@ export type TabParams = {
 /** Params hold ids only: no plain code travels through navigation. */
 export type ScreenParams = {
   SignIn: undefined;
-  SignUp: undefined;
+  SignUp: { email: string };
   RequestLink: { email?: string } | undefined;
   CheckMail: { email: string };
   BecomePartner: undefined;

@@ -15,4 +15,5 @@ export const toast = {
   success: shownFor('success', 3000),
   info: shownFor('info', 4000),
   error: shownFor('error', 6000),
+  hide: (): void => Toast.hide(),
 };

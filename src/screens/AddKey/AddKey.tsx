@@ -21,13 +21,13 @@ import {
   submitOnReturn,
   Text,
 } from '../../components/ui';
-import { placeFailure } from '../../hooks/placeFailure';
 import { useAskToNotify } from '../../hooks/useAskToNotify';
 import { useExit } from '../../hooks/useExit';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useShowFailure } from '../../hooks/useShowFailure';
-import { useAddKeyMutation } from '../../store/api/keys';
+import { useSubmit } from '../../hooks/useSubmit';
+import { toast } from '../../lib/toast';
 import { NoRoomBanner } from './NoRoomBanner';
+import { useAddKey } from './useAddKey';
 
 /** How the fob code gets into the form, or why it has to be typed. */
 type Entry = 'scanning' | 'scanned' | 'typed' | { problem: CameraProblem };
@@ -41,9 +41,7 @@ const FOB_REFUSALS = {
 export function AddKey(): ReactElement {
   const { t } = useTranslation('keys');
   const exit = useExit();
-  const showFailure = useShowFailure();
   const askToNotify = useAskToNotify();
-  const [addKey] = useAddKeyMutation();
   const [entry, setEntry] = useState<Entry>('scanning');
   const form = useForm({
     resolver: zodResolver(newKeySchema),
@@ -52,17 +50,15 @@ export function AddKey(): ReactElement {
   const { isDirty, isSubmitting, errors } = form.formState;
   const guard = useLeaveGuard(isDirty);
 
-  const submit = form.handleSubmit(async (values) => {
-    try {
-      const key = await addKey(values).unwrap();
-      guard.release();
-      exit.to('KeyDetail', { keyId: key.id });
-      // A new key is the free one only when it is its owner's first.
-      if (key.isFreeKey) askToNotify();
-    } catch (caught) {
-      if (!placeFailure(caught, form, FOB_REFUSALS)) showFailure(caught);
-    }
+  const addKey = useAddKey((key) => {
+    guard.release();
+    exit.to('KeyDetail', { keyId: key.id });
+    // An earlier try's failure is no longer true.
+    toast.hide();
+    // A new key is the free one only when it is its owner's first.
+    if (key.isFreeKey) askToNotify();
   });
+  const submit = useSubmit(form, addKey, FOB_REFUSALS);
 
   function takeScan(fobCode: string): void {
     form.setValue('fobCode', fobCode, { shouldDirty: true });

@@ -16,9 +16,8 @@ import {
   Screen,
   Text,
 } from '../../components/ui';
-import { placeFailure } from '../../hooks/placeFailure';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useShowFailure } from '../../hooks/useShowFailure';
+import { useSubmit } from '../../hooks/useSubmit';
 import { useApplyAsPartnerMutation } from '../../store/api/partners';
 
 export type Application = z.output<typeof newApplicationSchema>;
@@ -30,7 +29,6 @@ export function ApplicationForm({
 }): ReactElement {
   const { t } = useTranslation('becomePartner');
   const [apply, { isLoading }] = useApplyAsPartnerMutation();
-  const showFailure = useShowFailure();
   const form = useForm({
     resolver: zodResolver(newApplicationSchema),
     defaultValues: {
@@ -44,10 +42,9 @@ export function ApplicationForm({
   const { control, setFocus } = form;
   const guard = useLeaveGuard(form.formState.isDirty);
 
-  const submit = form.handleSubmit(async (application) => {
-    const { error } = await apply(application);
-    if (!error) onSent(application);
-    else if (!placeFailure(error, form)) showFailure(error);
+  const submit = useSubmit(form, async (application) => {
+    await apply(application).unwrap();
+    onSent(application);
   });
 
   return (

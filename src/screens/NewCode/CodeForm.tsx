@@ -16,12 +16,9 @@ import {
   SwitchRow,
   useAnnouncement,
 } from '../../components/ui';
-import { placeFailure } from '../../hooks/placeFailure';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useNow } from '../../hooks/useNow';
-import { useShowFailure } from '../../hooks/useShowFailure';
-import { useIssueCodeMutation } from '../../store/api/codes';
-import { isNoConnection } from '../../store/failure';
+import { useSubmit } from '../../hooks/useSubmit';
 import { Cost } from './Cost';
 import {
   allowsReturn,
@@ -33,6 +30,7 @@ import {
 } from './draft';
 import { OverlapWarning } from './OverlapWarning';
 import { Purpose } from './Purpose';
+import { useIssueCode } from './useIssueCode';
 import { WindowFields } from './WindowFields';
 
 interface Props {
@@ -51,9 +49,8 @@ export function CodeForm({
 }: Props): ReactElement {
   const { t } = useTranslation(['codes', 'common']);
   const now = useNow();
-  const showFailure = useShowFailure();
   // An issued code joins its key and its plan before this screen has slid away.
-  const [issueCode, { error, isSuccess: issued }] = useIssueCodeMutation();
+  const { issue, issued, unanswered } = useIssueCode(key, offline);
   const timeZone = timeZoneOf(key);
 
   const form = useForm<Draft, unknown, CodeRequest>({
@@ -72,18 +69,13 @@ export function CodeForm({
   const draft = useWatch({ control, compute: (values: Draft) => values });
   const guard = useLeaveGuard(hasEntries(draft));
 
-  const unanswered = isNoConnection(error);
   useAnnouncement(unanswered ? t('common:noConnection') : undefined);
 
-  const submit = form.handleSubmit(async (request) => {
-    try {
-      const { id } = await issueCode({ keyId: key.id, ...request }).unwrap();
-      guard.release();
-      onIssued(id);
-    } catch (caught) {
-      if (isNoConnection(caught) || placeFailure(caught, form)) return;
-      showFailure(caught);
-    }
+  const submit = useSubmit(form, async (request) => {
+    const codeId = await issue(request);
+    if (!codeId) return;
+    guard.release();
+    onIssued(codeId);
   });
 
   /** The line above the button, which stays in view when the fields don't. */
@@ -110,6 +102,7 @@ export function CodeForm({
         <>
           {status()}
           <Button
+            deliberate
             label={t(unanswered ? 'common:tryAgain' : 'form.create')}
             busy={isSubmitting}
             onPress={submit}
@@ -130,7 +123,7 @@ export function CodeForm({
       <WindowFields control={control} timeZone={timeZone} now={now} />
       {draft.type === 'pickup' && (
         <>
-          {!issued && (
+          {!issued && !unanswered && (
             <OverlapWarning of={key} window={windowOf(draft, timeZone, now)} />
           )}
           <ListCard>

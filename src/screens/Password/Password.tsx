@@ -15,11 +15,10 @@ import {
   Screen,
   submitOnReturn,
 } from '../../components/ui';
-import { placeFailure } from '../../hooks/placeFailure';
 import { useExit } from '../../hooks/useExit';
 import { useIdentityProof } from '../../hooks/useIdentityProof';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useShowFailure } from '../../hooks/useShowFailure';
+import { useSubmit } from '../../hooks/useSubmit';
 import { useUser } from '../../hooks/useUser';
 import { toast } from '../../lib/toast';
 import { useChangePasswordMutation } from '../../store/api/accounts';
@@ -29,7 +28,6 @@ export function Password(): ReactElement {
   const { hasPassword } = useUser();
   const exit = useExit();
   const proof = useIdentityProof();
-  const showFailure = useShowFailure();
   const [changePassword, { isLoading }] = useChangePasswordMutation();
 
   const form = useForm({
@@ -40,13 +38,12 @@ export function Password(): ReactElement {
   });
   const guard = useLeaveGuard(form.formState.isDirty);
 
-  const save = form.handleSubmit(async (values) => {
-    if (isLoading) return;
-    const { error } = await changePassword(values);
-    if (error) {
-      proof.heed(error);
-      if (!placeFailure(error, form)) showFailure(error);
-      return;
+  const save = useSubmit(form, async (values) => {
+    try {
+      await changePassword(values).unwrap();
+    } catch (caught) {
+      proof.heed(caught);
+      throw caught;
     }
     toast.success(t('saved'));
     guard.release();

@@ -7,10 +7,9 @@ import { KeyLoader } from '../../components/keys/KeyLoader';
 import { LabelField } from '../../components/keys/LabelField';
 import { DiscardDialog } from '../../components/shell/DiscardDialog';
 import { Button, Screen, submitOnReturn } from '../../components/ui';
-import { placeFailure } from '../../hooks/placeFailure';
 import { useExit } from '../../hooks/useExit';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useShowFailure } from '../../hooks/useShowFailure';
+import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../lib/screenParams';
 import { useUpdateKeyMutation } from '../../store/api/keys';
 
@@ -28,7 +27,6 @@ export function RenameKey({ route }: ScreenProps<'RenameKey'>): ReactElement {
 function LabelForm({ of: { id, label } }: { of: Key }): ReactElement {
   const { t } = useTranslation(['keys', 'common']);
   const exit = useExit();
-  const showFailure = useShowFailure();
   const [updateKey] = useUpdateKeyMutation();
   const form = useForm({
     resolver: zodResolver(labelSchema),
@@ -37,14 +35,10 @@ function LabelForm({ of: { id, label } }: { of: Key }): ReactElement {
   const { isDirty, isSubmitting } = form.formState;
   const guard = useLeaveGuard(isDirty);
 
-  const submit = form.handleSubmit(async (values) => {
-    try {
-      await updateKey({ id, ...values }).unwrap();
-      guard.release();
-      exit.back();
-    } catch (caught) {
-      if (!placeFailure(caught, form)) showFailure(caught);
-    }
+  const submit = useSubmit(form, async (values) => {
+    await updateKey({ id, ...values }).unwrap();
+    guard.release();
+    exit.back();
   });
 
   return (
@@ -60,7 +54,7 @@ function LabelForm({ of: { id, label } }: { of: Key }): ReactElement {
         control={form.control}
         name="label"
         hint={t('label.hint')}
-        {...submitOnReturn(() => isSubmitting || submit())}
+        {...submitOnReturn(submit)}
       />
       <DiscardDialog guard={guard} />
     </Screen>

@@ -6,6 +6,7 @@ import { linkRequestSchema } from '../../../core/api/accounts';
 import { EmailField } from '../../components/signIn/EmailField';
 import { Button, Screen, submitOnReturn, Text } from '../../components/ui';
 import { useMailLink } from '../../hooks/useMailLink';
+import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../lib/screenParams';
 
 export function RequestLink({
@@ -20,7 +21,7 @@ export function RequestLink({
     resolver: zodResolver(linkRequestSchema),
     defaultValues: { email: route.params?.email ?? '' },
   });
-  const submit = form.handleSubmit(({ email }) => send(email));
+  const submit = useSubmit(form, ({ email }) => send(email));
 
   return (
     <Screen

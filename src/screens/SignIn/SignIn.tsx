@@ -6,9 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { linkRequestSchema, signInSchema } from '../../../core/api/accounts';
 import { CredentialFields } from '../../components/signIn/CredentialFields';
 import { Button, Screen } from '../../components/ui';
-import { placeFailure } from '../../hooks/placeFailure';
 import { useMailLink } from '../../hooks/useMailLink';
-import { useShowFailure } from '../../hooks/useShowFailure';
+import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../lib/screenParams';
 import { useSignInMutation } from '../../store/api/accounts';
 import { space } from '../../theme';
@@ -17,7 +16,6 @@ import { Welcome } from './Welcome';
 export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('signIn');
   const [signIn, { isLoading }] = useSignInMutation();
-  const showFailure = useShowFailure();
   const { send, sending } = useMailLink((email) =>
     navigation.navigate('CheckMail', { email }),
   );
@@ -26,12 +24,8 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactElement {
     defaultValues: { email: '', password: '' },
   });
 
-  const submit = form.handleSubmit(async (credentials) => {
-    if (isLoading) return;
-    const { error } = await signIn(credentials);
-    if (error && !placeFailure(error, form, { bad_credentials: 'password' })) {
-      showFailure(error);
-    }
+  const submit = useSubmit(form, (typed) => signIn(typed).unwrap(), {
+    bad_credentials: 'password',
   });
 
   async function signInByLink(): Promise<void> {
@@ -60,7 +54,9 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactElement {
         <Button
           variant="text"
           label={t('signUp.title')}
-          onPress={() => navigation.navigate('SignUp')}
+          onPress={() =>
+            navigation.navigate('SignUp', { email: form.getValues('email') })
+          }
           style={styles.link}
         />
         <Button

@@ -7,27 +7,22 @@ import { signUpSchema } from '../../../core/api/accounts';
 import { DiscardDialog } from '../../components/shell/DiscardDialog';
 import { CredentialFields } from '../../components/signIn/CredentialFields';
 import { Button, Note, Screen, Text } from '../../components/ui';
-import { placeFailure } from '../../hooks/placeFailure';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useShowFailure } from '../../hooks/useShowFailure';
+import { useSubmit } from '../../hooks/useSubmit';
+import type { ScreenProps } from '../../lib/screenParams';
 import { useSignUpMutation } from '../../store/api/accounts';
 
-export function SignUp(): ReactElement {
+export function SignUp({ route }: ScreenProps<'SignUp'>): ReactElement {
   const { t } = useTranslation('signIn');
   const [signUp, { isLoading }] = useSignUpMutation();
-  const showFailure = useShowFailure();
   const form = useForm({
     resolver: zodResolver(signUpSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: route.params.email, password: '' },
   });
   const guard = useLeaveGuard(form.formState.isDirty);
 
-  const submit = form.handleSubmit(async (credentials) => {
-    if (isLoading) return;
-    const { error } = await signUp(credentials);
-    if (error && !placeFailure(error, form, { email_taken: 'email' })) {
-      showFailure(error);
-    }
+  const submit = useSubmit(form, (typed) => signUp(typed).unwrap(), {
+    email_taken: 'email',
   });
 
   return (

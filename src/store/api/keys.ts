@@ -36,6 +36,7 @@ export const keysApi = api.injectEndpoints({
 export const {
   useListKeysQuery,
   useGetKeyQuery,
+  useLazyGetKeyQuery,
   useAddKeyMutation,
   useUpdateKeyMutation,
   useReclaimKeyMutation,

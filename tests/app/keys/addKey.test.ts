@@ -1,4 +1,12 @@
-import { createWorld, fill, happen, openApp, press, screen } from '../support';
+import {
+  createWorld,
+  fill,
+  happen,
+  openApp,
+  pass,
+  press,
+  screen,
+} from '../support';
 import { heading, text } from './steps';
 
 const FOB = 'KG-7HQ2-M4RD';
@@ -113,4 +121,20 @@ test('leaving asks before what was typed is lost', async () => {
   await press('Back');
   await press('Keep editing');
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('Beach flat');
+});
+
+test('a key whose reply was lost opens as soon as the server lists it', async () => {
+  const world = createWorld();
+  const phone = await openApp(world, { as: world.owner });
+  await typeKey(world.server.addFob(FOB), 'Beach flat');
+  phone.line.holdReply('addKey');
+  await press('Add key');
+  await happen(() => phone.offline.set(true));
+  await pass(15_000);
+  expect(screen.getByLabelText('Label')).toHaveDisplayValue('Beach flat');
+
+  await happen(() => phone.offline.set(false));
+  await happen();
+  expect(heading('Beach flat')).toBeOnTheScreen();
+  expect(text(/Can’t reach Keygreet/)).toBeNull();
 });

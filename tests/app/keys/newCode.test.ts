@@ -101,6 +101,46 @@ test('a slow server gets one request, and after 15 seconds a retry is offered', 
   expect(phone.line.callsTo('issueCode')).toHaveLength(1);
 });
 
+test('after a lost reply, Try again leaves one code, even on the last transaction', async () => {
+  const world = createWorld();
+  world.server.setPlan(world.owner.user.id, { transactionsUsed: 3 });
+  const { phone } = await openForm(world);
+  phone.line.loseReply('issueCode');
+  await press('Create code');
+  expect(text(/Overlaps/)).toBeNull();
+  await fill(NICKNAME, 'Cleaner');
+  phone.line.loseReply('issueCode');
+  await press('Try again');
+  await press('Try again');
+
+  expect(heading('Code ready')).toBeOnTheScreen();
+  expect(await world.call(world.owner, 'getPlan')).toMatchObject({
+    transactionsHeld: 1,
+  });
+});
+
+test('Try again spares the codes that another phone made', async () => {
+  const world = createWorld();
+  const key = await world.addKey();
+  jest.setSystemTime(new Date().setSeconds(60, 0));
+  const expiresAt = inHours(4);
+  await world.issueCode(key, { expiresAt });
+  const { phone } = await openForm(world, key);
+  await press('4 hours', 'radio');
+  await happen(() => phone.offline.set(true));
+  await press('Create code');
+  await world.issueCode(key, { expiresAt });
+  await happen(() => phone.offline.set(false));
+  phone.line.answerWith('issueCode', 502, 'Bad gateway');
+  await press('Try again');
+  await world.issueCode(key, { expiresAt, recipientNickname: 'Cleaner' });
+  await press('Try again');
+
+  expect(await world.call(world.owner, 'getPlan')).toMatchObject({
+    transactionsHeld: 4,
+  });
+});
+
 test('a code that arrives after the form was left joins its key, and takes no screen away', async () => {
   const { phone } = await openForm(createWorld());
   const release = phone.line.holdReply('issueCode');

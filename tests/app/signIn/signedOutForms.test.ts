@@ -1,6 +1,8 @@
+import { fireEvent } from '@testing-library/react-native';
 import {
   createWorld,
   fill,
+  happen,
   openApp,
   PASSWORD,
   press,
@@ -67,6 +69,15 @@ describe('Sign in', () => {
 });
 
 describe('Sign up', () => {
+  test('starts with the address that was typed on Sign in', async () => {
+    await start();
+    await fill('E-mail', 'ana@example.test');
+    await press('Create an account');
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
+      'ana@example.test',
+    );
+  });
+
   test('leads a new owner to their keys', async () => {
     await start();
     await press('Create an account');
@@ -97,6 +108,17 @@ describe('Sign-in by link', () => {
 
     await press('Send again');
     expect(mailedTo(world)).toEqual(['host@example.test', 'host@example.test']);
+  });
+
+  test('sends one link, however often the return key is pressed', async () => {
+    const { phone } = await start();
+    await press('E-mail me a sign-in link');
+    await fill('E-mail', 'host@example.test');
+    phone.line.holdReply('requestLink');
+    const field = screen.getByLabelText('E-mail');
+    await happen(() => fireEvent(field, 'submitEditing'));
+    await happen(() => fireEvent(field, 'submitEditing'));
+    expect(phone.line.callsTo('requestLink')).toHaveLength(1);
   });
 
   test('asks for a missing address, and claims no mail that wasn’t sent', async () => {
