@@ -8,7 +8,8 @@ import {
 import { subscriptionAt } from '../../../core/subscription';
 import { activeAt } from '../codes/find';
 import { revokeLeftoverReturn } from '../codes/revoke';
-import { AccessCode, Subscription } from '../db/models';
+import { lockOwner } from '../db/locks';
+import { AccessCode } from '../db/models';
 import { prepared } from '../db/prepared';
 import type { Attempt } from './attempt';
 import type { Scene, Shown } from './scene';
@@ -55,16 +56,12 @@ export async function recordHandOver(
   transaction: Transaction,
 ): Promise<void> {
   const { attempt, shown, visit } = handOver;
-  const { code, key, subscription } = shown;
+  const { code, key, periodEnd } = shown;
   const { partner, now } = visit;
   const arriving = code.type !== 'pickup';
 
   // The first hand-over of a new period must not be added to the last one's.
-  const current = subscriptionAt(subscription, now);
-  if (current !== subscription) {
-    const where = { ownerId: key.ownerId };
-    await Subscription.update(current, { where, transaction });
-  }
+  if (now >= periodEnd) await turnPeriod(key.ownerId, now, transaction);
 
   if (code.type === 'deposit' && key.dueBackAt) {
     await revokeLeftoverReturn(key.id, { now, transaction });
@@ -90,6 +87,15 @@ export async function recordHandOver(
     type: QueryTypes.RAW,
     transaction,
   });
+}
+
+async function turnPeriod(
+  ownerId: string,
+  now: Date,
+  transaction: Transaction,
+): Promise<void> {
+  const stored = await lockOwner(ownerId, transaction);
+  await stored?.update(subscriptionAt(stored.get(), now), { transaction });
 }
 
 async function noticeOf(

@@ -1,5 +1,4 @@
 import type { NotifySwitches } from '../../../core/api/notifications';
-import type { SubscriptionState } from '../../../core/subscription';
 import type { JudgedCode, JudgedKey, Visit } from '../../../core/verdict';
 import type { AccessCode, Key } from '../db/models';
 
@@ -17,7 +16,8 @@ export interface Shown {
       | 'homePartnerId'
       | 'lastPartnerId'
     >;
-  subscription: SubscriptionState;
+  /** Of the period that the owner's usage is counted in. */
+  periodEnd: Date;
   notify: NotifySwitches;
 }
 

@@ -5,15 +5,20 @@ import { NOTICE_COLUMNS, type NoticeRow } from './present';
  * Which transactions had committed at some moment. A time or a serial number
  * would not do as a bookmark, because transactions commit out of order.
  */
-export type Bookmark = string;
+export interface Bookmark {
+  snapshot: string;
+  /** Transactions that had begun by then, and may commit yet. */
+  stillOpen: string[];
+}
 
 export async function bookmarkNow(db: Sequelize): Promise<Bookmark> {
-  const [row] = await db.query<{ snapshot: Bookmark }>(
-    'SELECT pg_current_snapshot() AS snapshot',
+  const [row] = await db.query<Bookmark>(
+    `SELECT snapshot, ARRAY(SELECT pg_snapshot_xip(snapshot)::text) AS "stillOpen"
+     FROM pg_current_snapshot() snapshot`,
     { type: QueryTypes.SELECT },
   );
   if (!row) throw new Error('The database gave no snapshot');
-  return row.snapshot;
+  return row;
 }
 
 // The last condition is for rows restored from another cluster, whose
@@ -21,9 +26,9 @@ export async function bookmarkNow(db: Sequelize): Promise<Bookmark> {
 const COMMITTED_BETWEEN = /* sql */ `
   SELECT ${NOTICE_COLUMNS} FROM notifications
   WHERE (written_by BETWEEN pg_snapshot_xmax($from) AND pg_snapshot_xmax($to)
-         OR written_by = ANY (ARRAY(SELECT pg_snapshot_xip($from))))
+         OR written_by = ANY ($stillOpen))
     AND pg_visible_in_snapshot(written_by, $to)
-    AND at > now() - interval '1 hour'
+    AND now() - at < interval '1 hour'
   ORDER BY at`;
 
 /**
@@ -37,7 +42,7 @@ export function committedBetween(
   to: Bookmark,
 ): Promise<NoticeRow[]> {
   return db.query<NoticeRow>(COMMITTED_BETWEEN, {
-    bind: { from, to },
+    bind: { from: from.snapshot, stillOpen: from.stillOpen, to: to.snapshot },
     type: QueryTypes.SELECT,
   });
 }

@@ -62,7 +62,7 @@ export async function createPushDelivery(
     );
 
     const latest = await bookmarkNow(db);
-    if (latest === bookmark) return;
+    if (latest.snapshot === bookmark.snapshot) return;
     await push(await committedBetween(db, bookmark, latest));
     bookmark = latest;
   }
