@@ -1,6 +1,6 @@
-import closeWithGrace from 'close-with-grace';
 import { explainFailure } from '../server/src/failure';
 import { readDatabaseUrl } from '../server/src/settings';
+import { stopWhenAsked } from '../server/src/shutdown';
 import { createDatabaseIfMissing, developmentDatabaseUrl } from './database';
 import { seed } from './seed';
 import { startBackend } from './server/backend';
@@ -26,8 +26,7 @@ async function start(): Promise<void> {
   console.log(`Keygreet is running. Open ${page.url}`);
   console.log(`Its API is on port ${backend.port}. Ctrl+C stops both.`);
 
-  closeWithGrace(async ({ err }) => {
-    if (err) console.error(err);
+  stopWhenAsked(backend.context.log, async () => {
     await page.stop();
     await backend.stop();
   });

@@ -268,9 +268,9 @@ describe('Confirm against the expiry job', () => {
 
     let confirming;
     await whileShut(deployment.db, 'movements', async () => {
-      await expireIn(2000, code);
+      await expireIn(2500, code);
       confirming = outcome(staff.confirmCode(shown(key, code)));
-      await sleep(2050);
+      await sleep(2550);
       await expireCodes(deployment.db);
     });
 

@@ -18,8 +18,9 @@ export interface StaffCaller extends Caller {
 }
 
 /** Null unless the token is a live session's. */
-export type FindCaller = (token: string) => Promise<Caller | null>;
+type FindCaller = (token: string) => Promise<Caller | null>;
 
+// The LIMIT keeps the planner from scanning every user for a few sessions.
 const FIND_CALLERS = /* sql */ `
   SELECT token_hash AS "tokenHash", sessions.id AS "sessionId",
          user_id AS "userId", role, partner_id AS "partnerId",

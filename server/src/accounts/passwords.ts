@@ -27,20 +27,21 @@ export type PasswordCheck = (
  * Allows ten wrong passwords an address in 15 minutes. An attempt is counted
  * before it is checked, so that a burst of guesses can't outrun the count.
  */
-export function createPasswordCheck({ db, hasher }: Context): PasswordCheck {
-  const limit = createRateLimit(db, { name: 'password', ...WRONG_PASSWORDS });
+export function createPasswordCheck(context: Context): PasswordCheck {
+  const limit = createRateLimit(context, {
+    name: 'password',
+    ...WRONG_PASSWORDS,
+  });
   // An address with no password takes as long to refuse as any other.
   const decoy = hash(randomUUID());
 
   return oneAtATime(async ({ email, passwordHash }, password) => {
-    // The count outlives a deleted account, and a bare hash would still name it.
-    const [who] = hasher.hashes(email);
-    await limit.spend(who);
+    await limit.spend(email);
     const right = await verify(
       passwordHash ?? (await decoy),
       normalised(password),
     );
-    if (right) await limit.refund(who);
+    if (right) await limit.refund(email);
     return right;
   });
 }

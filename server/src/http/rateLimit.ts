@@ -1,7 +1,7 @@
-import { hash } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { ConnectionError, type Sequelize } from 'sequelize';
+import { ConnectionError } from 'sequelize';
 import { rateLimited } from '../../../core/refusals';
+import type { Context } from '../context';
 
 interface RateLimit {
   /** Counts one attempt, and refuses it if it is one too many. */
@@ -12,7 +12,7 @@ interface RateLimit {
 
 /** Counts in the database, so the limit holds across processes and restarts. */
 export function createRateLimit(
-  db: Sequelize,
+  { db, hasher }: Context,
   limit: { name: string; attempts: number; seconds: number },
 ): RateLimit {
   const limiter = new RateLimiterPostgres({
@@ -25,8 +25,8 @@ export function createRateLimit(
     duration: limit.seconds,
   });
 
-  // Fits the column whatever a caller claims to be, and is no plain address.
-  const keyOf = (who: string): string => hash('sha256', who);
+  // A count outlives a deleted account, and a bare hash would still name its address.
+  const keyOf = (who: string): string => hasher.hashes(who)[0];
 
   async function settle(counting: Promise<RateLimiterRes>): Promise<void> {
     try {

@@ -12,14 +12,11 @@ import type { Call, Handlers } from './handlers';
 import { createRateLimit } from './rateLimit';
 
 /** Serves every route of the table in core: limit, access, input, handler, reply. */
-export function apiRouter(
-  { db, settings }: Context,
-  handlers: Handlers,
-): Router {
-  const findCaller = createCallerFinder(db);
-  const publicLimit = createRateLimit(db, {
+export function apiRouter(context: Context, handlers: Handlers): Router {
+  const findCaller = createCallerFinder(context.db);
+  const publicLimit = createRateLimit(context, {
     name: 'public',
-    attempts: settings.PUBLIC_RATE_LIMIT,
+    attempts: context.settings.PUBLIC_RATE_LIMIT,
     seconds: 60,
   });
 

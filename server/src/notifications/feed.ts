@@ -5,7 +5,7 @@ import { NOTICE_COLUMNS, type NoticeRow } from './present';
  * Which transactions had committed at some moment. A time or a serial number
  * would not do as a bookmark, because transactions commit out of order.
  */
-export interface Bookmark {
+interface Bookmark {
   snapshot: string;
   /** Transactions that had begun by then, and may commit yet. */
   stillOpen: string[];
