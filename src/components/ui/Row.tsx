@@ -46,17 +46,12 @@ export function Row({
           <Text
             variant={titleVariant}
             tone={tone === 'danger' ? 'danger' : 'default'}
-            style={styles.words}
+            style={styles.title}
           >
             {title}
           </Text>
           {!!value && (
-            <Text
-              variant="small"
-              tone="secondary"
-              align="right"
-              style={styles.value}
-            >
+            <Text variant="small" tone="secondary" style={styles.value}>
               {value}
             </Text>
           )}
@@ -122,8 +117,15 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   words: { flex: 1 },
-  firstLine: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
-  value: { maxWidth: '55%' },
+  // With large text the value drops below the title.
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', maxWidth: '100%' },
+  value: { flexShrink: 1 },
   detail: {
     flexWrap: 'wrap',
     alignContent: 'center',
