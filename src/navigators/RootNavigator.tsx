@@ -5,7 +5,7 @@ import {
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User } from '../../core/api/accounts';
-import { SignInLinkDialogs } from '../components/shell/SignInLinkDialogs';
+import { SignInLinkDialogs } from '../components/signIn/SignInLinkDialogs';
 import { useAppSelector } from '../hooks/useStore';
 import { UserContext } from '../hooks/useUser';
 import { toast } from '../lib/toast';

@@ -17,19 +17,19 @@ export interface Call {
   token?: string;
 }
 
-export type Outcome<Data = unknown> =
+export type CallResult<Data = unknown> =
   | { data: Data; error?: undefined }
   | { error: Failure; data?: undefined };
 
 /** Makes one call to the server. It never rejects. */
-export type Client = (call: Call, signal?: AbortSignal) => Promise<Outcome>;
+export type Client = (call: Call, signal?: AbortSignal) => Promise<CallResult>;
 
 const bearer = (token: string): string => `Bearer ${token}`;
 
-function outcomeOf(
+function resultOf(
   route: Route,
   { status, data }: AxiosResponse<unknown>,
-): Outcome {
+): CallResult {
   if (status >= 500) return { error: NO_CONNECTION };
   if (status !== route.status) return { error: toFailure(data) };
   // RTK Query takes undefined for no result at all.
@@ -72,7 +72,7 @@ export function createClient(
         signal,
       })
       .then(
-        (response) => outcomeOf(route, response),
+        (response) => resultOf(route, response),
         () => ({ error: NO_CONNECTION }),
       );
   };

@@ -2,7 +2,7 @@ import { shallowEqual } from 'react-redux';
 import type { SignedIn } from '../../core/api/accounts';
 import { accountsApi } from './api/accounts';
 import { api } from './api/api';
-import type { Outcome } from './client';
+import type { CallResult } from './client';
 import { plainCodesRestored } from './plainCodes';
 import type { AppThunk, Listen } from './reducer';
 import { refreshAll } from './refresh';
@@ -45,10 +45,10 @@ export const signOut = (): AppThunk => (dispatch, getState) => {
  * meanwhile: a link works only once.
  */
 export const redeemLink =
-  (token: string): AppThunk<Promise<Outcome<SignedIn>>> =>
+  (token: string): AppThunk<Promise<CallResult<SignedIn>>> =>
   (_dispatch, _getState, { client }) =>
     client({ route: 'redeemLink', input: { token } }) as Promise<
-      Outcome<SignedIn>
+      CallResult<SignedIn>
     >;
 
 /** Takes up the session that a link gave, and ends the one that the phone had. */

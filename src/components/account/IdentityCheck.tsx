@@ -1,9 +1,9 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { IdentityProof } from '../../hooks/useIdentityProof';
-import { FormField, type FormFieldProps } from '../ui';
+import { PasswordField } from '../forms/PasswordField';
+import type { FormFieldProps } from '../ui';
 import { ProofByLink } from './ProofByLink';
 
 type Props<Values extends FieldValues, Output> = Pick<IdentityProof, 'needs'> &
@@ -19,11 +19,9 @@ export function IdentityCheck<Values extends FieldValues, Output>({
   return (
     <>
       {needs === 'password' && (
-        <FormField
-          password
+        <PasswordField
+          kind="current"
           label={t('proof.currentPassword')}
-          icon={Lock}
-          autoComplete="current-password"
           {...field}
         />
       )}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { KeyDetail } from '../../../core/api/keys';
-import { useFailureText } from '../../hooks/useFailureText';
 import { useKey } from '../../hooks/useKey';
 import type { Remote } from '../../hooks/useRemote';
-import { ErrorView, LoadingView, Screen } from '../ui';
+import { NotLoaded } from '../remote/NotLoaded';
+import { Screen } from '../ui';
 
 interface Props {
   keyId: string;
@@ -14,21 +14,11 @@ interface Props {
 
 /** Draws a screen about one key once the server, or the cache, has given it. */
 export function KeyLoader({ keyId, title, children }: Props): ReactElement {
-  const textOf = useFailureText();
   const remote = useKey(keyId);
-  const { data, failure, offline, refresh } = remote;
-  if (data) return children(data, remote);
+  if (remote.data) return children(remote.data, remote);
   return (
     <Screen title={title}>
-      {failure ? (
-        <ErrorView
-          message={textOf(failure)}
-          offline={offline}
-          onRetry={refresh}
-        />
-      ) : (
-        <LoadingView />
-      )}
+      <NotLoaded of={remote} />
     </Screen>
   );
 }

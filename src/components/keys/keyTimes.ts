@@ -1,11 +1,12 @@
 import type { Key } from '../../../core/api/keys';
 import { partnerFor } from '../../../core/codes';
+import { formatAtPartner, zoneName } from '../../../core/partnerTime';
 import {
-  atPartner,
-  formatAtPartner,
-  zoneName,
-} from '../../../core/partnerTime';
-import { formatDay, onPhone } from '../../lib/phoneTime';
+  clocksAgree,
+  formatClock,
+  formatDay,
+  onPhone,
+} from '../../lib/phoneTime';
 
 export type KeyPlace = Pick<Key, 'currentPartner' | 'homePartner'>;
 
@@ -17,8 +18,8 @@ export function timeZoneOf(key: KeyPlace): string {
 /** "09:42" today, else "3 Jan": on the phone's clock, like the timeline. */
 export function formatSince({ stateSince }: Key, now: Date): string {
   const since = onPhone(stateSince);
-  const today = since.hasSame(onPhone(now.toISOString()), 'day');
-  return today ? since.toFormat('HH:mm') : formatDay(since);
+  const today = since.hasSame(onPhone(now), 'day');
+  return today ? formatClock(since) : formatDay(since);
 }
 
 /** In the partner's time, as the recipient was told it, and saying so where the phone's differs. */
@@ -26,7 +27,7 @@ export function formatDue(key: Key): string | null {
   if (!key.dueBackAt) return null;
   const timeZone = timeZoneOf(key);
   const due = formatAtPartner(key.dueBackAt, timeZone);
-  const sameClock =
-    atPartner(key.dueBackAt, timeZone).offset === onPhone(key.dueBackAt).offset;
-  return sameClock ? due : `${due}, ${zoneName(timeZone)}`;
+  return clocksAgree(key.dueBackAt, timeZone)
+    ? due
+    : `${due}, ${zoneName(timeZone)}`;
 }

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFailureText } from '../../hooks/useFailureText';
 import { useMovements } from '../../hooks/useMovements';
-import { onPhone } from '../../lib/phoneTime';
+import { formatClock, onPhone } from '../../lib/phoneTime';
 import { Banner, ListCard, LoadingView, Row } from '../ui';
 import { ClockNote } from './ClockNote';
 import { MovementRow } from './MovementRow';
@@ -58,7 +58,7 @@ export function KeyTimeline({ keyId }: { keyId: string }): ReactElement {
               title={t(`type.${movement.type}`)}
               when={t('dayAndTime', {
                 day: dayName(at),
-                time: at.toFormat('HH:mm'),
+                time: formatClock(at),
               })}
             />
           );

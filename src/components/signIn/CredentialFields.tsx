@@ -1,16 +1,14 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PASSWORD_MIN } from '../../../core/api/accounts';
 import type { Sent } from '../../../core/api/routes';
-import { FormField, nextOnReturn, submitOnReturn } from '../ui';
-import { EmailField } from './EmailField';
+import { PasswordField, type PasswordKind } from '../forms/PasswordField';
+import { nextOnReturn, submitOnReturn } from '../ui';
+import { EmailField } from '../forms/EmailField';
 
 interface Props {
   form: UseFormReturn<Sent<'signIn'>>;
-  /** Tells a password manager whether to fill one in or to suggest one. */
-  password: 'current' | 'new';
+  password: PasswordKind;
   onSubmit: () => unknown;
 }
 
@@ -28,18 +26,11 @@ export function CredentialFields({
         textContentType="username"
         {...nextOnReturn(() => form.setFocus('password'))}
       />
-      <FormField
-        password
+      <PasswordField
+        kind={password}
         control={form.control}
         name="password"
-        icon={Lock}
         label={t('password')}
-        hint={
-          password === 'new'
-            ? t('signUp.passwordHint', { min: PASSWORD_MIN })
-            : undefined
-        }
-        autoComplete={`${password}-password`}
         {...submitOnReturn(onSubmit)}
       />
     </>

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { Text } from './Text';
 
@@ -16,4 +16,26 @@ export function SectionTitle({ children }: { children: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ title: { marginTop: space.xs } });
+/** A section's title with something at its far end, or below where the two don't fit. */
+export function SectionHeader({
+  title,
+  children,
+}: PropsWithChildren<{ title: string }>): ReactElement {
+  return (
+    <View style={styles.header}>
+      <SectionTitle>{title}</SectionTitle>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginTop: space.xs },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});

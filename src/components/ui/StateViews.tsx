@@ -1,7 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -62,31 +59,6 @@ export function EmptyView({
       {action && <Button style={styles.action} {...action} />}
       {children}
     </View>
-  );
-}
-
-interface ErrorProps {
-  message: string;
-  offline?: boolean;
-  onRetry: () => unknown;
-  busy?: boolean;
-}
-
-export function ErrorView({
-  message,
-  offline = false,
-  onRetry,
-  busy,
-}: ErrorProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <EmptyView
-      icon={offline ? WifiOff : CircleAlert}
-      tone={offline ? 'warning' : 'danger'}
-      title={t(offline ? 'failed.offlineTitle' : 'failed.title')}
-      body={message}
-      action={{ label: t('tryAgain'), icon: RotateCw, onPress: onRetry, busy }}
-    />
   );
 }
 

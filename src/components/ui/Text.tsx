@@ -15,7 +15,7 @@ const INKS = {
 interface Props extends TextProps {
   variant?: TextVariant;
   tone?: keyof typeof INKS;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
 /** Type this large is legible already, and doubling it would break words. */

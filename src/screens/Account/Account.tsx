@@ -5,7 +5,7 @@ import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UnprovenEmailBanner } from '../../components/shell/UnprovenEmailBanner';
+import { UnprovenEmailBanner } from '../../components/account/UnprovenEmailBanner';
 import { ListCard, Row, Screen, SectionTitle } from '../../components/ui';
 import { useUser } from '../../hooks/useUser';
 import { PlansRow } from './PlansRow';

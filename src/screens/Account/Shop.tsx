@@ -2,7 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Partner } from '../../../core/api/partners';
-import { PartnerDetails } from '../../components/keys/PartnerDetails';
+import { PartnerDetails } from '../../components/partners/PartnerDetails';
 import { Banner, Card, Note, SectionTitle, Text } from '../../components/ui';
 
 export function Shop({ shop }: { shop: Partner }): ReactElement {

@@ -12,7 +12,7 @@ import {
 import { FobCodeField } from '../../components/fobs/FobCodeField';
 import { FobScanner } from '../../components/fobs/FobScanner';
 import { LabelField } from '../../components/keys/LabelField';
-import { DiscardDialog } from '../../components/shell/DiscardDialog';
+import { DiscardDialog } from '../../components/forms/DiscardDialog';
 import {
   Banner,
   Button,
@@ -109,7 +109,7 @@ export function AddKey(): ReactElement {
             name="label"
             autoFocus={entry === 'scanned'}
             hint={t('label.hint')}
-            {...submitOnReturn(() => isSubmitting || submit())}
+            {...submitOnReturn(submit)}
           />
           <Button
             variant="text"

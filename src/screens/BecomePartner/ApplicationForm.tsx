@@ -7,8 +7,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { newApplicationSchema } from '../../../core/api/applications';
-import { DiscardDialog } from '../../components/shell/DiscardDialog';
-import { EmailField } from '../../components/signIn/EmailField';
+import { DiscardDialog } from '../../components/forms/DiscardDialog';
+import { EmailField } from '../../components/forms/EmailField';
 import {
   Button,
   FormField,

@@ -8,7 +8,7 @@ import type { Key } from '../../../core/api/keys';
 import { sharedMessage } from '../../components/codes/sharedMessage';
 import { useShare } from '../../components/codes/useShare';
 import { timeZoneOf } from '../../components/keys/keyTimes';
-import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { OfflineBanner } from '../../components/remote/OfflineBanner';
 import {
   Button,
   Card,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Partner } from '../../../core/api/partners';
-import { PartnerDetails } from '../../components/keys/PartnerDetails';
+import { PartnerDetails } from '../../components/partners/PartnerDetails';
 import { Banner, Card, Divider, SectionTitle, Text } from '../../components/ui';
 import { space } from '../../theme';
 

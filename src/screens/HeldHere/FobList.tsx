@@ -6,7 +6,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import type { HeldFob, Shelf } from '../../../core/api/counter';
 import { strayCharacterProblem, typedGroups } from '../../../core/characters';
 import { codeKeyboard } from '../../components/fobs/codeKeyboard';
-import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { OfflineBanner } from '../../components/remote/OfflineBanner';
 import {
   EmptyView,
   ListCardItem,

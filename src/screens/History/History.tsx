@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ClockNote } from '../../components/movements/ClockNote';
-import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { OfflineBanner } from '../../components/remote/OfflineBanner';
 import { ChipRow, Screen, screenContent } from '../../components/ui';
 import { useMovements } from '../../hooks/useMovements';
 import { boundsOf } from '../../lib/period';

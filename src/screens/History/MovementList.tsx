@@ -16,7 +16,7 @@ import {
   useRefreshControl,
 } from '../../components/ui';
 import type { PagedMovements } from '../../hooks/useMovements';
-import { onPhone } from '../../lib/phoneTime';
+import { formatClock, onPhone } from '../../lib/phoneTime';
 import { makeStyles, space } from '../../theme';
 
 interface DaySection {
@@ -55,7 +55,7 @@ const HistoryRow = memo(function HistoryRow({
       <MovementRow
         movement={movement}
         title={t(`ofKey.${type}`, { label: keyLabel })}
-        when={onPhone(at).toFormat('HH:mm')}
+        when={formatClock(onPhone(at))}
         onPress={() => navigation.navigate('KeyDetail', { keyId })}
       />
     </ListCardItem>

@@ -3,8 +3,8 @@ import HistoryIcon from 'lucide-react-native/icons/history';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyView, ErrorView, LoadingView } from '../../components/ui';
-import { useFailureText } from '../../hooks/useFailureText';
+import { NotLoaded } from '../../components/remote/NotLoaded';
+import { EmptyView } from '../../components/ui';
 import type { PagedMovements } from '../../hooks/useMovements';
 
 interface Props {
@@ -14,24 +14,14 @@ interface Props {
 }
 
 export function NoMovements({
-  movements: { loading, failure, offline, refresh },
+  movements,
   filtered,
   onClearFilters,
 }: Props): ReactElement {
   const { t } = useTranslation('history');
   const navigation = useNavigation();
-  const textOf = useFailureText();
 
-  if (loading) return <LoadingView />;
-  if (failure) {
-    return (
-      <ErrorView
-        message={textOf(failure)}
-        offline={offline}
-        onRetry={refresh}
-      />
-    );
-  }
+  if (!movements.data) return <NotLoaded of={movements} />;
   return filtered ? (
     <EmptyView
       icon={SearchX}

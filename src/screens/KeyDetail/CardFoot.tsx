@@ -1,9 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  InlineAction,
-  type InlineActionProps,
-} from '../../components/keys/InlineAction';
+import { InlineAction, type InlineActionProps } from '../../components/ui';
 import { space } from '../../theme';
 
 /** A card's last line, with an action at its far end, or below where the two don't fit. */

@@ -1,11 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { KeyDetail } from '../../../core/api/keys';
 import { zoneName } from '../../../core/partnerTime';
 import { timeZoneOf } from '../../components/keys/keyTimes';
-import { Button, SectionTitle, Text } from '../../components/ui';
-import { space } from '../../theme';
+import { Button, SectionHeader, Text } from '../../components/ui';
 import { CodeCard } from './CodeCard';
 
 /** Few at first, so that the timeline stays within reach of a key with 100 codes. */
@@ -34,12 +32,11 @@ export function CodeList({
 
   return (
     <>
-      <View style={styles.heading}>
-        <SectionTitle>{t('list.title')}</SectionTitle>
+      <SectionHeader title={t('list.title')}>
         <Text variant="small" tone="secondary">
           {zoneName(timeZoneOf(key))}
         </Text>
-      </View>
+      </SectionHeader>
       {shown.map((code) => (
         <CodeCard key={code.id} of={key} code={code} now={now} />
       ))}
@@ -54,13 +51,3 @@ export function CodeList({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
-});

@@ -2,8 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Code } from '../../../core/api/codes';
 import { MAX_FAILED_ATTEMPTS } from '../../../core/codes';
-import type { InlineActionProps } from '../../components/keys/InlineAction';
-import { Banner, Divider, Text } from '../../components/ui';
+import {
+  Banner,
+  Divider,
+  Text,
+  type InlineActionProps,
+} from '../../components/ui';
 import { CardFoot } from './CardFoot';
 
 interface Props {

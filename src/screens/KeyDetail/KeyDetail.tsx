@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { KeyDetail as DetailedKey } from '../../../core/api/keys';
 import { KeyLoader } from '../../components/keys/KeyLoader';
 import { KeyTimeline } from '../../components/movements/KeyTimeline';
-import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { OfflineBanner } from '../../components/remote/OfflineBanner';
 import {
   ActionSheet,
   Button,

@@ -5,11 +5,15 @@ import { View } from 'react-native';
 import type { Key } from '../../../core/api/keys';
 import type { Partner } from '../../../core/api/partners';
 import { FobLine } from '../../components/keys/FobLine';
-import type { InlineActionProps } from '../../components/keys/InlineAction';
 import { formatDue, formatSince } from '../../components/keys/keyTimes';
-import { PartnerDetails } from '../../components/keys/PartnerDetails';
+import { PartnerDetails } from '../../components/partners/PartnerDetails';
 import { STANDING_LOOKS, standingOf } from '../../components/keys/standing';
-import { Card, Divider, Text } from '../../components/ui';
+import {
+  Card,
+  Divider,
+  Text,
+  type InlineActionProps,
+} from '../../components/ui';
 import { makeStyles, space } from '../../theme';
 import { CardFoot } from './CardFoot';
 import { Track } from './Track';

@@ -2,17 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflineBanner } from '../../components/shell/OfflineBanner';
-import { UnprovenEmailBanner } from '../../components/shell/UnprovenEmailBanner';
+import { NotLoaded } from '../../components/remote/NotLoaded';
+import { OfflineBanner } from '../../components/remote/OfflineBanner';
+import { UnprovenEmailBanner } from '../../components/account/UnprovenEmailBanner';
 import {
   Button,
   EmptyView,
-  ErrorView,
-  LoadingView,
   Screen,
   ShopIllustration,
 } from '../../components/ui';
-import { useFailureText } from '../../hooks/useFailureText';
 import { useKeys } from '../../hooks/useKeys';
 import { useUser } from '../../hooks/useUser';
 import { usePhoneSize } from '../../theme';
@@ -22,9 +20,8 @@ import { KeyList } from './KeyList';
 export function Keys(): ReactElement {
   const { t } = useTranslation('keys');
   const navigation = useNavigation();
-  const textOf = useFailureText();
   const remote = useKeys();
-  const { data: keys, loading, failure, offline, refresh } = remote;
+  const keys = remote.data;
   // On a short phone the banner takes the picture's room, so Add key stays in view.
   const { short } = usePhoneSize();
   const roomForPicture = useUser().emailProven || !short;
@@ -41,19 +38,12 @@ export function Keys(): ReactElement {
     <Screen
       title={t('title')}
       actions={!!keys?.length && <Button compact {...addKey} />}
-      onRefresh={refresh}
+      onRefresh={remote.refresh}
       refreshing={remote.refreshing}
     >
       <OfflineBanner of={remote} />
       <UnprovenEmailBanner />
-      {loading && <LoadingView />}
-      {failure && (
-        <ErrorView
-          message={textOf(failure)}
-          offline={offline}
-          onRetry={refresh}
-        />
-      )}
+      <NotLoaded of={remote} />
       {keys?.length === 0 && (
         <EmptyView
           picture={roomForPicture && <ShopIllustration />}

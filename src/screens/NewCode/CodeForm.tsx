@@ -5,7 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { KeyDetail } from '../../../core/api/keys';
 import { timeZoneOf } from '../../components/keys/keyTimes';
-import { DiscardDialog } from '../../components/shell/DiscardDialog';
+import { DiscardDialog } from '../../components/forms/DiscardDialog';
 import {
   Banner,
   Button,

@@ -5,8 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isTimeZone, toWallClock, zoneName } from '../../../core/partnerTime';
 import { latestExpiry } from '../../../core/window';
-import { InlineAction } from '../../components/keys/InlineAction';
-import { Chip, ChipRow, DateTimeField, Note } from '../../components/ui';
+import {
+  Chip,
+  ChipRow,
+  DateTimeField,
+  InlineAction,
+  Note,
+} from '../../components/ui';
 import {
   allowsReturn,
   clocksOf,

@@ -2,7 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UnprovenEmailBanner } from '../../components/shell/UnprovenEmailBanner';
+import { UnprovenEmailBanner } from '../../components/account/UnprovenEmailBanner';
 import { ListCard, Note, Screen, SectionTitle } from '../../components/ui';
 import { useUser } from '../../hooks/useUser';
 import { EventSwitch } from './EventSwitch';

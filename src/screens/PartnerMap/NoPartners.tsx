@@ -3,8 +3,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePartnerWords } from '../../components/partners/usePartnerWords';
-import { Button, EmptyView, ErrorView, LoadingView } from '../../components/ui';
-import { useFailureText } from '../../hooks/useFailureText';
+import { NotLoaded } from '../../components/remote/NotLoaded';
+import { Button, EmptyView, LoadingView } from '../../components/ui';
 import { CityPrompt } from './CityPrompt';
 import { widerThan } from './radii';
 import type { Search } from './usePartnerSearch';
@@ -13,7 +13,6 @@ import type { Search } from './usePartnerSearch';
 export function NoPartners({ search }: { search: Search }): ReactElement {
   const { t } = useTranslation('partners');
   const { distance } = usePartnerWords();
-  const textOf = useFailureText();
   const { query, results } = search;
   const cityInstead = { label: t('cityInstead'), onPress: search.searchByCity };
 
@@ -26,15 +25,7 @@ export function NoPartners({ search }: { search: Search }): ReactElement {
       </>
     );
   }
-  if (results.failure) {
-    return (
-      <ErrorView
-        message={textOf(results.failure)}
-        offline={results.offline}
-        onRetry={results.refresh}
-      />
-    );
-  }
+  if (results.failure) return <NotLoaded of={results} />;
   if (!results.data) return <LoadingView label={t('searching')} />;
   if ('city' in query) {
     return (

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Partner } from '../../../core/api/partners';
-import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { OfflineBanner } from '../../components/remote/OfflineBanner';
 import { Button, IconButton, Screen, screenContent } from '../../components/ui';
 import { useExit } from '../../hooks/useExit';
 import { useKey } from '../../hooks/useKey';

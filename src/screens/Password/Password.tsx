@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Lock from 'lucide-react-native/icons/lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PASSWORD_MIN, passwordChangeSchema } from '../../../core/api/accounts';
+import { passwordChangeSchema } from '../../../core/api/accounts';
 import { IdentityCheck } from '../../components/account/IdentityCheck';
-import { DiscardDialog } from '../../components/shell/DiscardDialog';
+import { DiscardDialog } from '../../components/forms/DiscardDialog';
+import { PasswordField } from '../../components/forms/PasswordField';
 import {
   Button,
-  FormField,
   nextOnReturn,
   Note,
   Screen,
@@ -68,14 +67,11 @@ export function Password(): ReactElement {
         name="currentPassword"
         {...nextOnReturn(() => form.setFocus('password'))}
       />
-      <FormField
-        password
+      <PasswordField
+        kind="new"
         control={form.control}
         name="password"
         label={t('new')}
-        hint={t('hint', { min: PASSWORD_MIN })}
-        icon={Lock}
-        autoComplete="new-password"
         {...submitOnReturn(save)}
       />
       <Note icon={Smartphone}>{t('otherPhones')}</Note>

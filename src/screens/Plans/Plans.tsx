@@ -4,18 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { PAID_PLANS, type Plan } from '../../../core/api/plans';
 import { PLANS } from '../../../core/plans';
 import { UsageCard } from '../../components/plans/UsageCard';
-import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { NotLoaded } from '../../components/remote/NotLoaded';
+import { OfflineBanner } from '../../components/remote/OfflineBanner';
 import {
   Banner,
   Button,
-  ErrorView,
-  LoadingView,
   Screen,
-  SectionTitle,
+  SectionHeader,
   Text,
 } from '../../components/ui';
 import { useExit } from '../../hooks/useExit';
-import { useFailureText } from '../../hooks/useFailureText';
 import { useRemote } from '../../hooks/useRemote';
 import type { ScreenProps } from '../../lib/screenParams';
 import { toast } from '../../lib/toast';
@@ -30,10 +28,9 @@ import { useOffers } from './useOffers';
 export function Plans({ route }: ScreenProps<'Plans'>): ReactElement {
   const { t } = useTranslation(['plans', 'common']);
   const exit = useExit();
-  const textOf = useFailureText();
   const reason = route.params?.reason;
   const remote = useRemote(useGetPlanQuery());
-  const { data: plan, failure, offline } = remote;
+  const { data: plan, offline } = remote;
   const offers = useOffers();
 
   function onChanged(changed: Plan): void {
@@ -72,23 +69,15 @@ export function Plans({ route }: ScreenProps<'Plans'>): ReactElement {
     >
       {!!obstacle && <Banner tone="danger" message={obstacle} />}
       <OfflineBanner of={remote} />
-      {remote.loading && <LoadingView />}
-      {failure && (
-        <ErrorView
-          message={textOf(failure)}
-          offline={offline}
-          onRetry={remote.refresh}
-        />
-      )}
+      <NotLoaded of={remote} />
       {plan && (
         <>
           <UsageCard plan={plan} offer={offers.of(plan.plan)} />
-          <View style={styles.heading}>
-            <SectionTitle>{t(checkout ? 'choose' : 'compare')}</SectionTitle>
+          <SectionHeader title={t(checkout ? 'choose' : 'compare')}>
             {checkout?.unreported === false && (
               <View style={styles.link}>{restore}</View>
             )}
-          </View>
+          </SectionHeader>
           {!checkout && <Banner tone="neutral" message={t('unavailable')} />}
           {offers.failed && (
             <Banner
@@ -120,12 +109,6 @@ export function Plans({ route }: ScreenProps<'Plans'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-  },
   // Its touch target reaches into the gaps around the heading.
   link: {
     marginTop: -space.sm,

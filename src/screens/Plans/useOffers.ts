@@ -3,7 +3,7 @@ import type { PlanName } from '../../../core/api/plans';
 import { useServices } from '../../services';
 import type { PlanOffer } from '../../services/billing';
 
-export interface Offers {
+interface Offers {
   /** Undefined until the app store has named that plan's price. */
   of: (plan: PlanName) => PlanOffer | undefined;
   failed: boolean;

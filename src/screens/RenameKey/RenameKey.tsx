@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { newKeySchema, type Key } from '../../../core/api/keys';
 import { KeyLoader } from '../../components/keys/KeyLoader';
 import { LabelField } from '../../components/keys/LabelField';
-import { DiscardDialog } from '../../components/shell/DiscardDialog';
+import { DiscardDialog } from '../../components/forms/DiscardDialog';
 import { Button, Screen, submitOnReturn } from '../../components/ui';
 import { useExit } from '../../hooks/useExit';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { linkRequestSchema } from '../../../core/api/accounts';
-import { EmailField } from '../../components/signIn/EmailField';
+import { EmailField } from '../../components/forms/EmailField';
 import { Button, Screen, submitOnReturn, Text } from '../../components/ui';
 import { useMailLink } from '../../hooks/useMailLink';
 import { useSubmit } from '../../hooks/useSubmit';

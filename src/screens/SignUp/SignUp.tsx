@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { signUpSchema } from '../../../core/api/accounts';
-import { DiscardDialog } from '../../components/shell/DiscardDialog';
+import { DiscardDialog } from '../../components/forms/DiscardDialog';
 import { CredentialFields } from '../../components/signIn/CredentialFields';
 import { Button, Note, Screen, Text } from '../../components/ui';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';

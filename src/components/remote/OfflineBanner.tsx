@@ -3,6 +3,7 @@ import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Remote } from '../../hooks/useRemote';
+import { formatClock, formatDay, onPhone } from '../../lib/phoneTime';
 import { Banner } from '../ui';
 
 interface Props {
@@ -16,10 +17,10 @@ export function OfflineBanner({
   const { t } = useTranslation('shell');
   if (!offline || updatedAt === undefined) return null;
 
-  const updated = DateTime.fromMillis(updatedAt, { locale: 'en-US' });
-  const time = updated.toFormat(
-    updated.hasSame(DateTime.now(), 'day') ? 'HH:mm' : 'ccc d LLL, HH:mm',
-  );
+  const updated = onPhone(updatedAt);
+  const time = updated.hasSame(DateTime.now(), 'day')
+    ? formatClock(updated)
+    : `${formatDay(updated, 'ccc d LLL')}, ${formatClock(updated)}`;
   return (
     <Banner tone="warning" icon={WifiOff} message={t('offline', { time })} />
   );

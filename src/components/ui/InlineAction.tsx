@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
-import { Button } from '../ui';
+import { Button } from './Button';
 
 export interface InlineActionProps {
   label: string;
