@@ -1,5 +1,5 @@
 import { BackHandler, Platform } from 'react-native';
-import { happen, openTab, press, screen } from '../support';
+import { happen, press, screen } from '../support';
 import { CODE_FIELD, startVisit, verdict } from './visit';
 
 afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
@@ -33,8 +33,8 @@ test('a code kept for another fob needn’t be left for the next visitor', async
 
 describe('Android’s back button', () => {
   test('ends a visit with nothing spent, and only then leaves the app', async () => {
-    const { present, onRecord } = await startVisit();
     const pressBack = backButton();
+    const { present, onRecord } = await startVisit();
     await present();
 
     expect(await pressBack()).toBe(true);
@@ -44,8 +44,8 @@ describe('Android’s back button', () => {
   });
 
   test('asks before it leaves an unknown result', async () => {
-    const { phone, present } = await startVisit();
     const pressBack = backButton();
+    const { phone, present } = await startVisit();
     await present();
     phone.line.loseReply('confirmCode');
     await press('Confirm');
@@ -54,13 +54,12 @@ describe('Android’s back button', () => {
     expect(screen.getByText('Leave without a result?')).toBeOnTheScreen();
   });
 
-  test('leaves the visit alone from another tab', async () => {
-    const { present } = await startVisit();
+  test('returns from another tab to the visit as it was', async () => {
     const pressBack = backButton();
+    const { present } = await startVisit();
     await present();
-    await openTab('Held here');
+    await press('Held here');
     await pressBack();
-    await press('Counter');
 
     expect(verdict()).toHaveTextContent(/^OK/);
   });

@@ -236,3 +236,17 @@ describe('by city', () => {
     expect(screen.getByText('3 partners within 5 km')).toBeVisible();
   });
 });
+
+test('a choice that is saved after the map was left closes no other screen', async () => {
+  const { phone } = await openMap();
+  await press(/^Lavandaria Norte/, 'radio');
+  const release = phone.line.holdReply('updateKey');
+  await press('Use Lavandaria Norte');
+  await press('Back');
+  await press('Deposit code');
+
+  await happen(release);
+  expect(
+    screen.getByRole('heading', { name: 'New access code' }),
+  ).toBeOnTheScreen();
+});
