@@ -10,6 +10,7 @@ const CHOICES: { login: TestLogin; side: Side; title: string }[] = [
   { login: 'auroraStaff', side: 'Counter', title: 'Café Aurora staff' },
   { login: 'host', side: 'Owner', title: 'Host with history' },
   { login: 'norteStaff', side: 'Counter', title: 'Lavandaria Norte staff' },
+  { login: 'agency', side: 'Owner', title: 'Agency with 25 keys' },
 ];
 
 export function Logins({ openLink }: { openLink: OpenLink }): ReactElement {
