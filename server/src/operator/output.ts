@@ -1,10 +1,8 @@
-import Table from 'cli-table3';
+import columnify from 'columnify';
 import { DateTime } from 'luxon';
 
 /** A long list repeats its heading, and one wide cell widens only its own part. */
 const ROWS_A_TABLE = 50;
-
-const UNCOLOURED = { head: [], border: [] };
 
 /** Text that can neither steer a terminal nor reverse what is printed after it. */
 export function onOneLine(text: string): string {
@@ -13,9 +11,8 @@ export function onOneLine(text: string): string {
 
 /** One thing, a fact to a row. */
 export function facts(rows: Record<string, string>): string {
-  const table = new Table({ style: { ...UNCOLOURED, compact: true } });
-  table.push(...Object.entries(rows).map((row) => row.map(onOneLine)));
-  return table.toString();
+  const cells = Object.entries(rows).map((row) => row.map(onOneLine));
+  return table(cells, { showHeaders: false });
 }
 
 /** Many things, one to a row. Each column gives the lines of its cell. */
@@ -23,19 +20,33 @@ export function listing<Item>(
   items: Item[],
   columns: Record<string, (item: Item) => string[]>,
 ): string {
+  const rowOf = (item: Item): object =>
+    Object.fromEntries(
+      Object.entries(columns).map(([heading, lines]) => [
+        heading,
+        lines(item).map(onOneLine).join('\n'),
+      ]),
+    );
+  const blankRow = {};
+
   const tables: string[] = [];
   for (let first = 0; first < items.length; first += ROWS_A_TABLE) {
-    const table = new Table({ head: Object.keys(columns), style: UNCOLOURED });
-    for (const item of items.slice(first, first + ROWS_A_TABLE)) {
-      table.push(
-        Object.values(columns).map((lines) =>
-          lines(item).map(onOneLine).join('\n'),
-        ),
-      );
-    }
-    tables.push(table.toString());
+    const part = items.slice(first, first + ROWS_A_TABLE);
+    tables.push(
+      table(
+        part.flatMap((item) => [rowOf(item), blankRow]),
+        { preserveNewLines: true },
+      ),
+    );
   }
-  return tables.join('\n');
+  return tables.join('\n').trimEnd();
+}
+
+function table(rows: object[], options: columnify.GlobalOptions): string {
+  return columnify(rows, { columnSplitter: '   ', ...options })
+    .split('\n')
+    .map((line) => line.trimEnd())
+    .join('\n');
 }
 
 export function counted(count: number, noun: string): string {

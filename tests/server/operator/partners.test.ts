@@ -55,7 +55,7 @@ test('partners update changes what is named, and no more', async () => {
     '--city',
     'Évora',
   );
-  expect(table).toMatch(/Free slots +│ 0 of 3/);
+  expect(table).toMatch(/Free slots +0 of 3/);
   const owner = await addOwner(server);
   expect(await ok(owner.searchPartners({ city: 'evora' }))).toMatchObject({
     partners: [{ id }],
