@@ -1,5 +1,5 @@
 import express, { type Express } from 'express';
-import helmet from 'helmet';
+import { noSniff, strictTransportSecurity } from 'helmet';
 import { MAX_BODY_BYTES } from '../../core/api/route';
 import { refuse } from '../../core/refusals';
 import { linkPage } from './accounts/linkPage';
@@ -37,8 +37,9 @@ export function createApp(context: Context): Express {
   return express()
     .set('trust proxy', settings.TRUST_PROXY)
     .set('etag', false)
+    .set('x-powered-by', false)
     .use(logRequests(log))
-    .use(helmet())
+    .use(noSniff(), strictTransportSecurity())
     .use((_request, response, next) => {
       // Replies hold tokens and plain codes.
       response.setHeader('Cache-Control', 'no-store');

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { contentSecurityPolicy } from 'helmet';
+import helmet from 'helmet';
 import { appLinkFor, LINK_MINUTES } from '../../../core/signIn';
 import { letterAsHtml } from '../mail/letter';
 
@@ -29,8 +29,8 @@ const SCRIPT = /* js */ `
 `;
 
 // Helmet's default would send a phone to https for the script of an http PUBLIC_URL.
-const POLICY = contentSecurityPolicy({
-  directives: { upgradeInsecureRequests: null },
+const POLICY = helmet({
+  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
 });
 
 /**
