@@ -47,7 +47,7 @@ async function findCallers(
 ): Promise<(Caller | null)[]> {
   const found = await db.query<
     Caller & { tokenHash: string; needsTouch: boolean }
-  >(prepared('find_callers', FIND_CALLERS), {
+  >(prepared(FIND_CALLERS), {
     bind: [hashes],
     type: QueryTypes.SELECT,
   });

@@ -12,8 +12,8 @@ import { countFailedAttempt } from './failedAttempts';
 import { lockByCode } from './lockByCode';
 import { lockByFob } from './lockByFob';
 import { earlierOutcome, noteFailedPress } from './presses';
-import { recordHandOver } from './recordHandOver';
-import type { Scene } from './scene';
+import { receiptFor, recordHandOvers } from './recordHandOver';
+import { pauseLeftMs, type Scene } from './scene';
 
 /**
  * Validate and Confirm: one transaction that locks and reads, asks core for the
@@ -36,31 +36,27 @@ async function decide(
   attempt: Attempt,
   transaction: Transaction,
 ): Promise<Receipt | Refused> {
-  const scene =
-    (await lockByCode(db, attempt, transaction)) ??
-    (await lockByFob(db, attempt, transaction));
-  const { shown, visit, pausedUntil } = scene;
+  const [known] = await lockByCode(db, [attempt], { wait: true, transaction });
+  const scene = known ?? (await lockByFob(db, attempt, transaction));
+  const { shown, visit } = scene;
 
   // A paused account learns nothing of any code, but still gets its receipts.
-  if (pausedUntil && visit.now < pausedUntil) {
+  if (pauseLeftMs(scene) > 0) {
     const earlier = await earlierOutcome(attempt, transaction);
     return earlier && !(earlier instanceof Refused)
       ? earlier
-      : rateLimited(pausedUntil.getTime() - visit.now.getTime());
+      : rateLimited(pauseLeftMs(scene));
   }
 
   const verdict = judge(shown, visit);
   if (verdict !== 'ok') return turnAway(attempt, scene, verdict, transaction);
   assert(shown);
 
+  const handOver = { attempt, shown, visit };
   if (attempt.button === 'confirm') {
-    await recordHandOver(db, { attempt, shown, visit }, transaction);
+    await recordHandOvers(db, [handOver], transaction);
   }
-  return {
-    fobCode: attempt.fobCode,
-    action: shown.code.type,
-    at: visit.now.toISOString(),
-  };
+  return receiptFor(handOver);
 }
 
 async function turnAway(

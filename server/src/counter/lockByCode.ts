@@ -8,8 +8,11 @@ import type { Scene, Shown } from './scene';
  * a wait only locked rows are read afresh, so the verdict rests on nothing
  * else; and the outer query reads the clock once the locks are held.
  */
-export const LOCK_AND_READ = /* sql */ `
-  SELECT *, clock_timestamp() AS now FROM (
+export const lockAndRead = (wait: boolean): string => /* sql */ `
+  SELECT attempt.index, locked.*, clock_timestamp() AS now
+  FROM json_to_recordset($1) AS attempt
+    (index integer, code_hashes text[], staff_user_id uuid, partner_id uuid),
+  LATERAL (
     SELECT
       code.id                        AS "code.id",
       code.type                      AS "code.type",
@@ -37,35 +40,50 @@ export const LOCK_AND_READ = /* sql */ `
     FROM access_codes code
     JOIN keys key ON key.id = code.key_id
     JOIN subscriptions subscription ON subscription.owner_id = key.owner_id
-    JOIN partners partner ON partner.id = $partnerId
-    JOIN users staff ON staff.id = $userId AND staff.partner_id = $partnerId
+    JOIN partners partner ON partner.id = attempt.partner_id
+    JOIN users staff
+      ON staff.id = attempt.staff_user_id AND staff.partner_id = partner.id
     WHERE code.id =
-      (SELECT id FROM access_codes WHERE code_hash = ANY ($codeHashes) LIMIT 1)
+      (SELECT id FROM access_codes WHERE code_hash = ANY (code_hashes) LIMIT 1)
     FOR NO KEY UPDATE OF subscription, key, code, partner, staff
+    ${wait ? '' : 'SKIP LOCKED'}
   ) locked`;
 
 interface Row extends Shown, Pick<Scene['visit'], 'partner' | 'now'> {
+  index: number;
   pausedUntil: Date | null;
 }
 
-/** The counter's usual case, in one round trip. Null if no code matches. */
+/**
+ * A scene for each attempt, in one round trip. Null where no code matches, or
+ * where a lock is taken and it was told not to wait.
+ */
 export async function lockByCode(
   db: Sequelize,
-  { staff: { userId, partnerId }, fobCode, codeHashes }: Attempt,
-  transaction: Transaction,
-): Promise<Scene | null> {
-  const [row] = await db.query<Row>(prepared('lock_and_read', LOCK_AND_READ), {
-    bind: { userId, partnerId, codeHashes },
+  attempts: readonly Attempt[],
+  { wait, transaction }: { wait: boolean; transaction: Transaction },
+): Promise<(Scene | null)[]> {
+  const asked = attempts.map(({ staff, codeHashes }, index) => ({
+    index,
+    code_hashes: codeHashes,
+    staff_user_id: staff.userId,
+    partner_id: staff.partnerId,
+  }));
+  const rows = await db.query<Row>(prepared(lockAndRead(wait)), {
+    bind: [JSON.stringify(asked)],
     type: QueryTypes.SELECT,
     nest: true,
     transaction,
   });
-  if (!row) return null;
-  const { partner, now, pausedUntil, ...shown } = row;
-  return {
-    shown,
-    scannedKey: null,
-    visit: { scannedFob: fobCode, partner, now },
-    pausedUntil,
-  };
+
+  return attempts.map(({ fobCode }, index) => {
+    const row = rows.find((each) => each.index === index);
+    if (!row) return null;
+    return {
+      shown: row,
+      scannedKey: null,
+      visit: { scannedFob: fobCode, partner: row.partner, now: row.now },
+      pausedUntil: row.pausedUntil,
+    };
+  });
 }

@@ -1,4 +1,5 @@
-import { QueryTypes, type Sequelize, type Transaction } from 'sequelize';
+import type { Sequelize, Transaction } from 'sequelize';
+import type { Receipt } from '../../../core/api/counter';
 import { stateAfter } from '../../../core/keys';
 import {
   arrivesSomewhereNew,
@@ -14,88 +15,118 @@ import { prepared } from '../db/prepared';
 import type { Attempt } from './attempt';
 import type { Scene, Shown } from './scene';
 
-// One statement, because a round trip costs more than any of its parts.
-export const RECORD = /* sql */ `
-  WITH spend_code AS (
-    UPDATE access_codes SET status = 'used', used_at = $now WHERE id = $codeId
+// One statement, because a round trip costs more than any of its parts. The
+// LIMIT only tells the planner how few rows to expect.
+export const record = (count: number): string => /* sql */ `
+  WITH move AS (
+    SELECT * FROM json_to_recordset($1) AS (
+      type counter_action, at timestamptz, code_id uuid, key_id uuid,
+      owner_id uuid, partner_id uuid, staff_user_id uuid, press_hash text,
+      state key_state, due_back_at timestamptz, arriving boolean,
+      notify boolean, event notice_event, title text, body text
+    ) LIMIT ${count}
+  ), spend_code AS (
+    UPDATE access_codes SET status = 'used', used_at = move.at
+    FROM move WHERE id = move.code_id
   ), wake_return_code AS (
-    UPDATE access_codes SET status = 'active', listed = true, created_at = $now
-    WHERE key_id = $keyId AND parent_code_id = $codeId AND status = 'dormant'
+    UPDATE access_codes SET status = 'active', listed = true, created_at = now()
+    WHERE status = 'dormant'
+      AND key_id = ANY (ARRAY(SELECT key_id FROM move))
+      AND parent_code_id = ANY (ARRAY(SELECT code_id FROM move))
   ), move_key AS (
     UPDATE keys
-    SET state = $state, state_since = $now, due_back_at = $dueBackAt,
-        current_partner_id = $currentPartnerId, last_partner_id = $partnerId
-    WHERE id = $keyId
+    SET state = move.state, state_since = move.at,
+        due_back_at = move.due_back_at, last_partner_id = move.partner_id,
+        current_partner_id = CASE WHEN arriving THEN move.partner_id END
+    FROM move WHERE id = move.key_id
   ), count_slot AS (
-    UPDATE partners SET held = held + $slots WHERE id = $partnerId
+    UPDATE partners SET held = held + CASE WHEN arriving THEN 1 ELSE -1 END
+    FROM move WHERE id = move.partner_id
   ), count_transaction AS (
     UPDATE subscriptions SET transactions_used = transactions_used + 1
-    WHERE owner_id = $ownerId
+    FROM move WHERE subscriptions.owner_id = move.owner_id
   ), queue_notification AS (
     INSERT INTO notifications (owner_id, key_id, event, title, body, at)
-    SELECT $ownerId, $keyId, $event, $title, $body, $now WHERE $notify
+    SELECT owner_id, key_id, event, title, body, at FROM move WHERE notify
   ), remember_press AS (
     INSERT INTO counter_presses (press_hash, staff_user_id, outcome, at)
-    VALUES ($pressHash, $staffUserId, $type::counter_action, $now)
-    ON CONFLICT (press_hash) DO UPDATE SET outcome = excluded.outcome, at = $now
+    SELECT press_hash, staff_user_id, type, at FROM move
+    ON CONFLICT (press_hash)
+      DO UPDATE SET outcome = excluded.outcome, at = excluded.at
   )
   INSERT INTO movements
     (owner_id, key_id, code_id, staff_user_id, partner_id, type, at)
-  VALUES ($ownerId, $keyId, $codeId, $staffUserId, $partnerId, $type, $now)`;
+  SELECT owner_id, key_id, code_id, staff_user_id, partner_id, type, at
+  FROM move`;
 
-interface HandOver {
+/** An attempt whose verdict is OK. */
+export interface HandOver {
   attempt: Attempt;
   shown: Shown;
   visit: Scene['visit'];
 }
 
-/** Everything that follows from a confirmed code. Needs the scene's locks. */
-export async function recordHandOver(
+export function receiptFor({ attempt, shown, visit }: HandOver): Receipt {
+  return {
+    fobCode: attempt.fobCode,
+    action: shown.code.type,
+    at: visit.now.toISOString(),
+  };
+}
+
+/**
+ * Everything that follows from confirmed codes. It needs their scenes' locks,
+ * and no two of them may share an owner or a partner.
+ */
+export async function recordHandOvers(
   db: Sequelize,
-  handOver: HandOver,
+  handOvers: HandOver[],
   transaction: Transaction,
 ): Promise<void> {
-  const { attempt, shown, visit } = handOver;
-  const { code, key, periodEnd } = shown;
-  const { partner, now } = visit;
-  const arriving = code.type !== 'pickup';
-
-  // The first hand-over of a new period must not be added to the last one's.
-  if (now >= periodEnd) await turnPeriod(key.ownerId, now, transaction);
-
-  if (code.type === 'deposit' && key.dueBackAt) {
-    await revokeLeftoverReturn(key.id, { now, transaction });
+  const moves: object[] = [];
+  for (const handOver of handOvers) {
+    await closeWhatEnded(handOver, transaction);
+    moves.push(moveOf(handOver, await noticeOf(handOver, transaction)));
   }
-
-  await db.query(prepared('record', RECORD), {
-    bind: {
-      ...(await noticeOf(handOver, transaction)),
-      notify: shown.notify[code.type],
-      now,
-      type: code.type,
-      codeId: code.id,
-      keyId: key.id,
-      ownerId: key.ownerId,
-      state: stateAfter(code.type),
-      dueBackAt: code.allowReturn ? code.expiresAt : null,
-      partnerId: partner.id,
-      currentPartnerId: arriving ? partner.id : null,
-      slots: arriving ? 1 : -1,
-      staffUserId: attempt.staff.userId,
-      pressHash: attempt.pressHashes[0],
-    },
-    type: QueryTypes.RAW,
+  await db.query(prepared(record(moves.length)), {
+    bind: [JSON.stringify(moves)],
     transaction,
   });
 }
 
-async function turnPeriod(
-  ownerId: string,
-  now: Date,
+function moveOf(
+  { attempt, shown: { code, key, notify }, visit }: HandOver,
+  notice: NoticeText,
+): object {
+  return {
+    type: code.type,
+    at: visit.now,
+    code_id: code.id,
+    key_id: key.id,
+    owner_id: key.ownerId,
+    partner_id: visit.partner.id,
+    staff_user_id: attempt.staff.userId,
+    press_hash: attempt.pressHashes[0],
+    state: stateAfter(code.type),
+    due_back_at: code.allowReturn ? code.expiresAt : null,
+    arriving: code.type !== 'pickup',
+    notify: notify[code.type],
+    ...notice,
+  };
+}
+
+async function closeWhatEnded(
+  { shown: { code, key, periodEnd }, visit: { now } }: HandOver,
   transaction: Transaction,
 ): Promise<void> {
-  const stored = await lockOwner(ownerId, transaction);
-  await stored?.update(subscriptionAt(stored.get(), now), { transaction });
+  // The first hand-over of a new period must not be added to the last one's.
+  if (now >= periodEnd) {
+    const stored = await lockOwner(key.ownerId, transaction);
+    await stored?.update(subscriptionAt(stored.get(), now), { transaction });
+  }
+  if (code.type === 'deposit' && key.dueBackAt) {
+    await revokeLeftoverReturn(key.id, { now, transaction });
+  }
 }
 
 async function noticeOf(

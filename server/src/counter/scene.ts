@@ -29,3 +29,8 @@ export interface Scene {
   visit: Visit & { partner: { name: string } };
   pausedUntil: Date | null;
 }
+
+/** How much longer the staff account is paused for. Zero if it isn't. */
+export function pauseLeftMs({ pausedUntil, visit }: Scene): number {
+  return Math.max(0, (pausedUntil?.getTime() ?? 0) - visit.now.getTime());
+}
