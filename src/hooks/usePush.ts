@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import type { Notice } from '../../core/api/notifications';
 import { toast } from '../lib/toast';
@@ -6,10 +5,9 @@ import { useServices } from '../services';
 import { refreshAll, refreshKey } from '../store/refresh';
 import { useAppDispatch, useAppSelector } from './useStore';
 
-/** Receives an owner's notices while mounted. A tap on one opens its key. */
+/** Receives an owner's notices while mounted. */
 export function usePush(): void {
   const { push, notifier } = useServices();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const token = useAppSelector(({ session }) => session.token);
   const seenIds = useRef(new Set<string>());
@@ -45,10 +43,4 @@ export function usePush(): void {
       stops.forEach((stop) => stop());
     };
   }, [dispatch, notifier, push, token]);
-
-  useEffect(
-    () =>
-      notifier.onOpen((keyId) => navigation.navigate('KeyDetail', { keyId })),
-    [navigation, notifier],
-  );
 }

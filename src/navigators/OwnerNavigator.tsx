@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFreshData } from '../hooks/useFreshData';
+import { useNoticeTaps } from '../hooks/useNoticeTaps';
 import { usePush } from '../hooks/usePush';
 import { useSaveAhead } from '../hooks/useSaveAhead';
 import { Account } from '../screens/Account/Account';
@@ -23,6 +24,7 @@ function OwnerTabs(): ReactNode {
   useFreshData();
   useSaveAhead();
   usePush();
+  useNoticeTaps();
 
   return (
     <Tab.Navigator screenOptions={useTabOptions()}>

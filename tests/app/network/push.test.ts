@@ -1,6 +1,7 @@
 import {
   comeToFront,
   createWorld,
+  fill,
   happen,
   openApp,
   openTab,
@@ -8,6 +9,7 @@ import {
   restartApp,
   screen,
 } from '../support';
+import { fromKeyMenu } from '../keys/steps';
 import { goOffline } from '../support/session';
 
 async function hostOnKeys(before?) {
@@ -75,6 +77,43 @@ test('a tap opens the key', async () => {
   await happen(() => phone.notifier.tap(notice));
 
   expect(screen.getByText('At Café Aurora')).toBeVisible();
+});
+
+test.each([
+  ['on top', () => happen()],
+  ['beneath an untouched form', () => fromKeyMenu('Rename')],
+])('a tap returns to its key, open %s', async (_, goOn) => {
+  const { phone, deposit } = await hostOnKeys();
+  const notice = await deposit();
+  await press(/Beach flat/);
+  await goOn();
+  await happen(() => phone.notifier.tap(notice));
+  expect(screen.getByText('At Café Aurora')).toBeVisible();
+
+  await press('Back');
+  expect(screen.getByRole('heading', { name: 'Keys' })).toBeVisible();
+});
+
+test('a form with typed text waits beneath the key that a tap opens', async () => {
+  const { phone, deposit } = await hostOnKeys();
+  const notice = await deposit();
+  await press(/Beach flat/);
+  await fromKeyMenu('Rename');
+  await fill('Label', 'Beach house');
+  await happen(() => phone.notifier.tap(notice));
+  expect(screen.getByText('At Café Aurora')).toBeVisible();
+
+  await press('Back');
+  expect(screen.getByLabelText('Label')).toHaveDisplayValue('Beach house');
+});
+
+test('a tap opens its own key while another is open', async () => {
+  const { world, phone } = await hostOnKeys();
+  const { id: keyId } = await world.addKey('Garage');
+  await press(/Beach flat/);
+  await happen(() => phone.notifier.tap({ keyId }));
+
+  expect(screen.getByRole('heading', { name: 'Garage' })).toBeVisible();
 });
 
 test('a tap that launches the app opens the key, with Keys behind it', async () => {
