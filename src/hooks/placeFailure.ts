@@ -1,6 +1,6 @@
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import type { RefusalName } from '../../core/refusals';
-import { fieldProblemOf, toFailure } from '../store/failure';
+import { fieldProblemOf, reasonOf, toFailure } from '../store/failure';
 
 export type FieldsByRefusal<Values> = Partial<
   Record<RefusalName, Path<Values>>
@@ -18,13 +18,12 @@ export function placeFailure<Values extends FieldValues>(
   const failure = toFailure(caught);
   if (failure.error === 'no_connection') return false;
 
-  const named = fieldProblemOf(failure);
-  const field = fields[failure.error] ?? named?.field;
+  const field = fields[failure.error] ?? fieldProblemOf(failure)?.field;
   if (!field || !(field in form.getValues())) return false;
 
   form.setError(
     field as Path<Values>,
-    { type: failure.error, message: named?.problem ?? failure.reason },
+    { type: failure.error, message: reasonOf(failure) },
     { shouldFocus: true },
   );
   return true;

@@ -11,8 +11,11 @@ interface MailLink {
   sent: boolean;
 }
 
-/** Mails a sign-in link, and says in a toast how that went, unless `onSent` does. */
-export function useMailLink(onSent?: (email: string) => void): MailLink {
+/** Mails a sign-in link, and says in a toast how that went, unless the caller does. */
+export function useMailLink(
+  onSent?: (email: string) => void,
+  onFailed: (message: string) => void = toast.error,
+): MailLink {
   const { t } = useTranslation('shell');
   const textOf = useFailureText();
   const [requestLink, { isLoading: sending }] = useRequestLinkMutation();
@@ -20,7 +23,7 @@ export function useMailLink(onSent?: (email: string) => void): MailLink {
 
   async function send(email: string): Promise<void> {
     const { error } = await requestLink({ email });
-    if (error) return toast.error(textOf(toFailure(error)));
+    if (error) return onFailed(textOf(toFailure(error)));
     setSent(true);
     if (onSent) onSent(email);
     else toast.success(t('link.sent', { email }));

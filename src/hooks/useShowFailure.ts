@@ -12,7 +12,7 @@ export function useShowFailure(): (caught: unknown) => void {
   return (caught) => {
     const failure = toFailure(caught);
     if (failure.error !== 'no_connection' && isPlanRefusal(failure.error)) {
-      navigation.navigate('Plans', { reason: failure.reason });
+      navigation.navigate('Plans', { reason: textOf(failure) });
     } else {
       toast.error(textOf(failure));
     }

@@ -28,3 +28,9 @@ export function fieldProblemOf(
   const [, field, problem] = /^(\S+): (.+)$/.exec(failure.reason) ?? [];
   return field && problem ? { field, problem } : null;
 }
+
+/** A refusal as people read it. A lone phrase stays bare; of several sentences, each has its stop. */
+export function reasonOf(refused: Refusal): string {
+  const reason = fieldProblemOf(refused)?.problem ?? refused.reason;
+  return /\. .*[^.?!]$/.test(reason) ? `${reason}.` : reason;
+}

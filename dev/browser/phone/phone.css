@@ -39,6 +39,15 @@ body {
   scrollbar-width: none;
 }
 
+/* React Native for Web drops a field's cursorColor and selectionColor. */
+#app {
+  caret-color: var(--accent);
+}
+
+::selection {
+  background: rgb(from var(--accent) r g b / 33%);
+}
+
 #system {
   color: var(--text);
   font: 14px/20px Inter-Regular;

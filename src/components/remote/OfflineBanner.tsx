@@ -2,15 +2,17 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Remote } from '../../hooks/useRemote';
 import { formatClock, formatDay, onPhone } from '../../lib/phoneTime';
-import { Banner } from '../ui';
+import { space } from '../../theme';
+import { Banner, screenContent } from '../ui';
 
 interface Props {
   of: Pick<Remote<unknown>, 'offline' | 'updatedAt'>;
 }
 
-/** Says how old the saved data on show is. Online, it draws nothing. */
+/** A screen's `banner`: says how old the saved data on show is. Online, it draws nothing. */
 export function OfflineBanner({
   of: { offline, updatedAt },
 }: Props): ReactNode {
@@ -22,6 +24,12 @@ export function OfflineBanner({
     ? formatClock(updated)
     : `${formatDay(updated, 'ccc d LLL')}, ${formatClock(updated)}`;
   return (
-    <Banner tone="warning" icon={WifiOff} message={t('offline', { time })} />
+    <View style={styles.place}>
+      <Banner tone="warning" icon={WifiOff} message={t('offline', { time })} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  place: { ...screenContent, flexGrow: 0, paddingBottom: space.sm },
+});

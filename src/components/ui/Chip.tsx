@@ -1,7 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, View, type AccessibilityProps } from 'react-native';
-import { makeStyles, radius, size, space, useTheme } from '../../theme';
+import {
+  makeStyles,
+  radius,
+  size,
+  space,
+  usePhoneSize,
+  useTheme,
+} from '../../theme';
 import { Text } from './Text';
 
 interface Props extends AccessibilityProps {
@@ -22,6 +29,7 @@ export function Chip({
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { narrow } = usePhoneSize();
   return (
     <Pressable
       role={role}
@@ -34,6 +42,7 @@ export function Chip({
         <View
           style={[
             styles.chip,
+            narrow && styles.narrow,
             selected && styles.selected,
             pressed && styles.pressed,
           ]}
@@ -82,6 +91,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.outline,
     borderRadius: radius.pill,
   },
+  narrow: { paddingHorizontal: 9 },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   pressed: { backgroundColor: colors.pressed },
   label: { flexShrink: 1 },

@@ -5,14 +5,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space } from '../../theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { ScreenHeader } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -29,6 +25,8 @@ interface Props {
   title?: string;
   /** At the header's far end. */
   actions?: ReactNode;
+  /** Stays in view under the header, however far the body has scrolled. */
+  banner?: ReactNode;
   /** Stays in view below the body and above the keyboard. */
   footer?: ReactNode;
   /** False leaves a bare body, for a list that scrolls by itself. */
@@ -41,6 +39,7 @@ interface Props {
 export function Screen({
   title,
   actions,
+  banner,
   footer,
   scroll = true,
   onRefresh,
@@ -56,12 +55,7 @@ export function Screen({
   const bottom = inTab ? 0 : insets.bottom;
 
   return (
-    // Edge to edge, Android no longer resizes the window, so both phones pad.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={styles.page}
-    >
+    <AboveKeyboard bottomInset={bottom} style={styles.page}>
       <View
         style={[
           styles.fill,
@@ -81,16 +75,14 @@ export function Screen({
             onBack={onBack}
           />
         )}
+        {banner}
         {scroll ? (
           <ScrollView
             // So that a keyboard can scroll a body that holds no control.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            contentContainerStyle={[
-              screenContent,
-              !!footer && styles.aboveFooter,
-            ]}
+            contentContainerStyle={screenContent}
           >
             {children}
           </ScrollView>
@@ -99,18 +91,18 @@ export function Screen({
         )}
         {!!footer && <View style={styles.footer}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  aboveFooter: { paddingBottom: space.xs },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingTop: space.sm,
-    paddingBottom: space.md,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
   },
 }));

@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radius, space } from '../../theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useOverlay } from './useOverlay';
@@ -33,11 +34,7 @@ export function Sheet({
   if (!visible) return null;
   return (
     <Portal>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        style={styles.fill}
-      >
+      <AboveKeyboard bottomInset={bottom} style={styles.fill}>
         <View style={styles.fill}>
           <Modal
             visible
@@ -52,7 +49,7 @@ export function Sheet({
               style={[styles.body, { paddingBottom: bottom + space.md }]}
             >
               <View style={styles.header}>
-                <Text role="heading" variant="heading" style={styles.fill}>
+                <Text role="heading" variant="heading" style={styles.title}>
                   {title}
                 </Text>
                 {headerAction}
@@ -63,7 +60,7 @@ export function Sheet({
             </View>
           </Modal>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Portal>
   );
 }
@@ -84,5 +81,6 @@ const useStyles = makeStyles(({ colors }) => ({
     padding: space.sm,
     paddingLeft: space.lg,
   },
+  title: { flex: 1, paddingVertical: space.sm },
   footer: { paddingHorizontal: space.lg, paddingTop: space.lg },
 }));

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -59,6 +60,21 @@ export function EmptyView({
       {action && <Button style={styles.action} {...action} />}
       {children}
     </View>
+  );
+}
+
+/** A search or filter that found nothing. Its action undoes it. */
+export function NoMatchView({
+  action,
+  ...words
+}: Pick<EmptyProps, 'title' | 'body' | 'action'>): ReactElement {
+  return (
+    <EmptyView
+      {...words}
+      icon={SearchX}
+      tone="neutral"
+      action={action && { variant: 'outline', ...action }}
+    />
   );
 }
 

@@ -4,7 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { fonts, makeStyles, space, typeScale, useTheme } from '../../theme';
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
@@ -60,6 +60,11 @@ export function TextField({
         keyboardAppearance={dark ? 'dark' : 'light'}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
+        // iOS draws its caret in this colour and thins it for a selection; Android doesn't.
+        selectionColor={
+          Platform.OS === 'ios' ? colors.accent : `${colors.accent}55`
+        }
         secureTextEntry={password && !revealed}
         {...(password && { autoCapitalize: 'none', autoCorrect: false })}
         {...input}

@@ -24,6 +24,7 @@ import {
 import { useAskToNotify } from '../../hooks/useAskToNotify';
 import { useExit } from '../../hooks/useExit';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useOnForeground } from '../../hooks/useOnForeground';
 import { useSubmit } from '../../hooks/useSubmit';
 import { toast } from '../../lib/toast';
 import { NoRoomBanner } from './NoRoomBanner';
@@ -49,6 +50,12 @@ export function AddKey(): ReactElement {
   });
   const { isDirty, isSubmitting, errors } = form.formState;
   const guard = useLeaveGuard(isDirty);
+
+  const blocked = typeof entry === 'object' && entry.problem === 'blocked';
+  // The camera may have been allowed in the phone's settings, so it is offered again.
+  useOnForeground(() => {
+    if (blocked) setEntry('typed');
+  });
 
   const addKey = useAddKey((key) => {
     guard.release();
@@ -111,13 +118,15 @@ export function AddKey(): ReactElement {
             hint={t('label.hint')}
             {...submitOnReturn(submit)}
           />
-          <Button
-            variant="text"
-            icon={ScanLine}
-            label={t(entry === 'scanned' ? 'add.scanAgain' : 'add.useCamera')}
-            disabled={isSubmitting}
-            onPress={() => setEntry('scanning')}
-          />
+          {!blocked && (
+            <Button
+              variant="text"
+              icon={ScanLine}
+              label={t(entry === 'scanned' ? 'add.scanAgain' : 'add.useCamera')}
+              disabled={isSubmitting}
+              onPress={() => setEntry('scanning')}
+            />
+          )}
         </>
       )}
       <DiscardDialog guard={guard} />

@@ -48,6 +48,7 @@ export function LiveCode({
   return (
     <Screen
       title={t('ready.title')}
+      banner={<OfflineBanner of={remote} />}
       footer={
         <View style={[styles.buttons, ownErrand && styles.abreast]}>
           <Button
@@ -66,7 +67,6 @@ export function LiveCode({
         </View>
       }
     >
-      <OfflineBanner of={remote} />
       <CodeTag code={code} characters={plain.code} timeZone={timeZoneOf(key)} />
       {plain.returnCode && <ReturnCode characters={plain.returnCode} />}
       {ownErrand && key.homePartner && <WhereToGo partner={key.homePartner} />}

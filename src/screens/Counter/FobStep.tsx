@@ -67,15 +67,17 @@ export function FobStep({
         {...nextOnReturn(() => void submit())}
       />
       <Button label={t('fob.continue')} onPress={submit} />
-      <Button
-        variant="text"
-        icon={ScanLine}
-        label={t('fob.useCamera')}
-        onPress={() => {
-          setTyping(false);
-          onCameraProblem(null);
-        }}
-      />
+      {cameraProblem !== 'blocked' && (
+        <Button
+          variant="text"
+          icon={ScanLine}
+          label={t('fob.useCamera')}
+          onPress={() => {
+            setTyping(false);
+            onCameraProblem(null);
+          }}
+        />
+      )}
     </>
   );
 }

@@ -1,15 +1,14 @@
 import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { HeldFob, Shelf } from '../../../core/api/counter';
 import { strayCharacterProblem, typedGroups } from '../../../core/characters';
 import { codeKeyboard } from '../../components/fobs/codeKeyboard';
-import { OfflineBanner } from '../../components/remote/OfflineBanner';
 import {
   EmptyView,
   ListCardItem,
+  NoMatchView,
   screenContent,
   ShopIllustration,
   TextField,
@@ -38,7 +37,6 @@ export function FobList({ fobs, shelf }: Props): ReactElement {
   return (
     <>
       <View style={styles.above}>
-        <OfflineBanner of={shelf} />
         {fobs.length > 0 && (
           <TextField
             {...codeKeyboard}
@@ -75,16 +73,10 @@ export function FobList({ fobs, shelf }: Props): ReactElement {
               body={t('empty.body')}
             />
           ) : (
-            <EmptyView
-              icon={SearchX}
-              tone="neutral"
+            <NoMatchView
               title={t('noMatch.title')}
               body={t('noMatch.body')}
-              action={{
-                label: t('noMatch.action'),
-                variant: 'outline',
-                onPress: clear,
-              }}
+              action={{ label: t('noMatch.action'), onPress: clear }}
             />
           )
         }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeldBadge } from '../../components/fobs/HeldBadge';
 import { NotLoaded } from '../../components/remote/NotLoaded';
+import { OfflineBanner } from '../../components/remote/OfflineBanner';
 import { Screen } from '../../components/ui';
 import { useRemote } from '../../hooks/useRemote';
 import { useListHeldFobsQuery } from '../../store/api/counter';
@@ -15,6 +16,7 @@ export function HeldHere(): ReactElement {
     <Screen
       title={t('title')}
       actions={data && <HeldBadge shelf={data} />}
+      banner={<OfflineBanner of={shelf} />}
       scroll={!data}
     >
       <NotLoaded of={shelf} />

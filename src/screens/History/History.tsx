@@ -25,9 +25,12 @@ export function History({
   const movements = useMovements(filter);
 
   return (
-    <Screen title={t('title')} scroll={false}>
+    <Screen
+      title={t('title')}
+      banner={<OfflineBanner of={movements} />}
+      scroll={false}
+    >
       <View style={[screenContent, styles.filters]}>
-        <OfflineBanner of={movements} />
         <ChipRow>
           <KeyFilter
             keyId={keyId}

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import HistoryIcon from 'lucide-react-native/icons/history';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotLoaded } from '../../components/remote/NotLoaded';
-import { EmptyView } from '../../components/ui';
+import { EmptyView, NoMatchView } from '../../components/ui';
 import type { PagedMovements } from '../../hooks/useMovements';
 
 interface Props {
@@ -23,15 +22,10 @@ export function NoMovements({
 
   if (!movements.data) return <NotLoaded of={movements} />;
   return filtered ? (
-    <EmptyView
-      icon={SearchX}
+    <NoMatchView
       title={t('noMatch.title')}
       body={t('noMatch.body')}
-      action={{
-        label: t('noMatch.action'),
-        variant: 'outline',
-        onPress: onClearFilters,
-      }}
+      action={{ label: t('noMatch.action'), onPress: onClearFilters }}
     />
   ) : (
     <EmptyView

@@ -32,7 +32,9 @@ export function CodeList({
 
   return (
     <>
-      <SectionHeader title={t('list.title')}>
+      <SectionHeader
+        title={t(lockedOut.length > 0 ? 'list.mixedTitle' : 'list.title')}
+      >
         <Text variant="small" tone="secondary">
           {zoneName(timeZoneOf(key))}
         </Text>

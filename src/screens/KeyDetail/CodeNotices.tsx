@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Code } from '../../../core/api/codes';
 import { MAX_FAILED_ATTEMPTS } from '../../../core/codes';
 import {
@@ -28,6 +29,8 @@ export function CodeNotices({
   const { t } = useTranslation('codes');
   const { status, expiresAt, failedAttempts: attempts } = code;
   const limit = MAX_FAILED_ATTEMPTS;
+  // A saved list can outlive its codes.
+  const expired = new Date(expiresAt) <= now;
 
   if (status === 'revoked') {
     const why =
@@ -42,16 +45,13 @@ export function CodeNotices({
           message={t('list.attempts', { attempts, limit })}
         />
       )}
-      {/* A saved list can outlive its codes. */}
-      {new Date(expiresAt) <= now && (
-        <Banner tone="warning" message={t('list.expired')} />
-      )}
+      {expired && <Banner tone="warning" message={t('list.expired')} />}
       {!shareable && (
         <>
           <Divider />
           <CardFoot action={replace}>
-            <Text variant="small" tone="secondary">
-              {t('list.elsewhere')}
+            <Text variant="small" tone="secondary" style={styles.words}>
+              {t(expired ? 'list.elsewhere' : 'list.validElsewhere')}
             </Text>
           </CardFoot>
         </>
@@ -59,3 +59,7 @@ export function CodeNotices({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexBasis: '55%' },
+});

@@ -56,11 +56,11 @@ function LoadedKey({ of: key, remote }: Props): ReactElement {
           />
         )
       }
+      banner={<OfflineBanner of={remote} />}
       footer={next && <Button {...actions[next]} />}
       onRefresh={remote.refresh}
       refreshing={remote.refreshing}
     >
-      <OfflineBanner of={remote} />
       <Whereabouts
         of={key}
         now={now}

@@ -1,9 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Key } from '../../../core/api/keys';
-import { EmptyView, TextField } from '../../components/ui';
+import { NoMatchView, TextField } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
 import { arrangeKeys } from './arrangeKeys';
 import { KeyCard } from './KeyCard';
@@ -20,6 +19,7 @@ export function KeyList({ keys, onOpen }: Props): ReactElement {
   const { t } = useTranslation('keys');
   const now = useNow();
   const [search, setSearch] = useState('');
+  const clear = (): void => setSearch('');
   const shown = arrangeKeys(keys, search, now);
 
   return (
@@ -35,7 +35,7 @@ export function KeyList({ keys, onOpen }: Props): ReactElement {
           returnKeyType="search"
           value={search}
           onChangeText={setSearch}
-          onClear={() => setSearch('')}
+          onClear={clear}
         />
       )}
       {shown.map((key) => (
@@ -47,11 +47,10 @@ export function KeyList({ keys, onOpen }: Props): ReactElement {
         />
       ))}
       {shown.length === 0 && (
-        <EmptyView
-          icon={SearchX}
-          tone="neutral"
+        <NoMatchView
           title={t('search.title')}
           body={t('search.body')}
+          action={{ label: t('search.action'), onPress: clear }}
         />
       )}
     </>

@@ -38,11 +38,11 @@ export function Keys(): ReactElement {
     <Screen
       title={t('title')}
       actions={!!keys?.length && <Button compact {...addKey} />}
+      banner={<OfflineBanner of={remote} />}
       onRefresh={remote.refresh}
       refreshing={remote.refreshing}
     >
-      <OfflineBanner of={remote} />
-      <UnprovenEmailBanner />
+      {keys && <UnprovenEmailBanner />}
       <NotLoaded of={remote} />
       {keys?.length === 0 && (
         <EmptyView

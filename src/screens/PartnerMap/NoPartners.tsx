@@ -1,10 +1,14 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePartnerWords } from '../../components/partners/usePartnerWords';
 import { NotLoaded } from '../../components/remote/NotLoaded';
-import { Button, EmptyView, LoadingView } from '../../components/ui';
+import {
+  Button,
+  EmptyView,
+  LoadingView,
+  NoMatchView,
+} from '../../components/ui';
 import { CityPrompt } from './CityPrompt';
 import { widerThan } from './radii';
 import type { Search } from './usePartnerSearch';
@@ -29,8 +33,7 @@ export function NoPartners({ search }: { search: Search }): ReactElement {
   if (!results.data) return <LoadingView label={t('searching')} />;
   if ('city' in query) {
     return (
-      <EmptyView
-        icon={SearchX}
+      <NoMatchView
         title={t('none.city', { city: query.city })}
         body={t('none.cityBody')}
       />

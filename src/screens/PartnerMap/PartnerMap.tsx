@@ -59,6 +59,7 @@ export function PartnerMap({ route }: ScreenProps<'PartnerMap'>): ReactElement {
           onPress={search.byCity ? search.searchNearby : search.searchByCity}
         />
       }
+      banner={<OfflineBanner of={search.results} />}
       footer={
         selected && (
           <Button
@@ -72,7 +73,6 @@ export function PartnerMap({ route }: ScreenProps<'PartnerMap'>): ReactElement {
       }
     >
       <View style={[screenContent, styles.controls]}>
-        <OfflineBanner of={search.results} />
         <SearchControls search={search} />
       </View>
       {search.query && selected ? (

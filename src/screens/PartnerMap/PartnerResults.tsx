@@ -7,11 +7,10 @@ import {
   View,
 } from 'react-native';
 import { PartnerCard } from '../../components/partners/PartnerCard';
-import { screenContent } from '../../components/ui';
+import { Divider, screenContent, useKeyboardOpen } from '../../components/ui';
 import { space, useReducedMotion } from '../../theme';
 import { FoundCount } from './FoundCount';
 import { MapFrame, type MapFrameProps } from './MapFrame';
-import { useKeyboardOpen } from './useKeyboardOpen';
 
 interface Props extends MapFrameProps {
   homeId: string | undefined;
@@ -48,13 +47,14 @@ export function PartnerResults({ homeId, ...map }: Props): ReactElement {
   );
   return (
     <>
-      {pinned && <View style={styles.pinned}>{frame}</View>}
+      {pinned && frame && <View style={styles.pinned}>{frame}</View>}
+      <Divider />
       <ScrollView
         ref={list}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       >
-        <View ref={content} collapsable={false} style={screenContent}>
+        <View ref={content} collapsable={false} style={styles.content}>
           {!pinned && frame}
           <FoundCount query={query} partners={partners} />
           <View role="radiogroup" aria-label={t('list')} style={styles.rows}>
@@ -83,6 +83,7 @@ export function PartnerResults({ homeId, ...map }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pinned: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  pinned: { ...screenContent, flexGrow: 0, paddingBottom: space.md },
+  content: { ...screenContent, paddingTop: space.sm },
   rows: { gap: space.sm },
 });

@@ -55,6 +55,7 @@ export function Plans({ route }: ScreenProps<'Plans'>): ReactElement {
   return (
     <Screen
       title={t('title')}
+      banner={<OfflineBanner of={remote} />}
       onRefresh={remote.refresh}
       refreshing={remote.refreshing}
       // Pinned, so that a purchase's outcome is seen however far the page has scrolled.
@@ -68,7 +69,6 @@ export function Plans({ route }: ScreenProps<'Plans'>): ReactElement {
       }
     >
       {!!obstacle && <Banner tone="danger" message={obstacle} />}
-      <OfflineBanner of={remote} />
       <NotLoaded of={remote} />
       {plan && (
         <>

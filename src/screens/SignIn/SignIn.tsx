@@ -5,30 +5,43 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { linkRequestSchema, signInSchema } from '../../../core/api/accounts';
 import { CredentialFields } from '../../components/signIn/CredentialFields';
-import { Button, Screen } from '../../components/ui';
+import { Banner, Button, Screen } from '../../components/ui';
+import { placeFailure } from '../../hooks/placeFailure';
+import { useFailureText } from '../../hooks/useFailureText';
 import { useMailLink } from '../../hooks/useMailLink';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../lib/screenParams';
 import { useSignInMutation } from '../../store/api/accounts';
-import { space } from '../../theme';
+import { toFailure } from '../../store/failure';
+import { space, usePhoneSize } from '../../theme';
 import { Welcome } from './Welcome';
 
 export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('signIn');
+  const { narrow, short } = usePhoneSize();
+  const textOf = useFailureText();
   const [signIn, { isLoading }] = useSignInMutation();
-  const { send, sending } = useMailLink((email) =>
-    navigation.navigate('CheckMail', { email }),
-  );
   const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
+  // With no header to hang under, a toast would lie across the headline.
+  const failure = form.formState.errors.root?.message;
+  const fail = (message: string): void => form.setError('root', { message });
 
-  const submit = useSubmit(form, (typed) => signIn(typed).unwrap(), {
-    bad_credentials: 'password',
+  const submit = useSubmit(form, async (typed) => {
+    const { error } = await signIn(typed);
+    if (error && !placeFailure(error, form, { bad_credentials: 'password' }))
+      fail(textOf(toFailure(error)));
   });
 
+  const { send, sending } = useMailLink(
+    (email) => navigation.navigate('CheckMail', { email }),
+    fail,
+  );
+
   async function signInByLink(): Promise<void> {
+    form.clearErrors('root');
     const typed = { email: form.getValues('email') };
     const request = linkRequestSchema.safeParse(typed);
     if (request.success) await send(request.data.email);
@@ -37,9 +50,10 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactElement {
 
   return (
     <Screen>
-      <View style={styles.form}>
+      <View style={[styles.form, short && styles.tight]}>
         <Welcome />
         <CredentialFields form={form} password="current" onSubmit={submit} />
+        {!!failure && <Banner tone="danger" message={failure} />}
         <View style={styles.buttons}>
           <Button label={t('submit')} busy={isLoading} onPress={submit} />
           <Button
@@ -53,6 +67,7 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactElement {
       <View style={styles.links}>
         <Button
           variant="text"
+          compact={narrow}
           label={t('signUp.title')}
           onPress={() =>
             navigation.navigate('SignUp', { email: form.getValues('email') })
@@ -61,6 +76,7 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactElement {
         />
         <Button
           variant="text"
+          compact={narrow}
           label={t('becomePartner')}
           onPress={() => navigation.navigate('BecomePartner')}
           style={styles.link}
@@ -72,6 +88,7 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactElement {
 
 const styles = StyleSheet.create({
   form: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.sm },
+  tight: { gap: space.md },
   buttons: { gap: space.md, marginTop: space.xs },
   links: {
     flexDirection: 'row',

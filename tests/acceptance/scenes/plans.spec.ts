@@ -18,7 +18,7 @@ test('Plans, for a host', async ({ openPhone, scene }) => {
   await scene(phone, 'plans', 'This month on Host', '€19');
   await phone.set('billing.outcome', 'failure');
   await phone.press('Subscribe to Pro');
-  await scene(phone, 'plans-purchase-failed', 'Your plan is as it was');
+  await scene(phone, 'plans-purchase-failed', 'Your plan hasn’t changed');
   await phone.press(/^Switch to Free/);
   await scene(phone, 'plans-to-free', 'Switch to Free?');
   await phone.press('Keep Host');

@@ -63,7 +63,7 @@ test('a permission that can still be asked for is asked for here', async () => {
 test('a blocked permission leads to the phone’s settings, and is looked at again after', async () => {
   const { phone } = await onSettings('blocked');
   expect(screen.getByText(PHONE_IS_SILENT)).toBeVisible();
-  await press('Open settings');
+  await press('Open Settings');
   expect(phone.links.settingsOpened.get()).toBe(1);
 
   phone.notifier.permission.set('granted');

@@ -82,8 +82,8 @@ describe('subscribing', () => {
   });
 
   test.each([
-    ['cancel', 'Purchase cancelled. Your plan is as it was.'],
-    ['failure', 'The purchase didn’t go through. Your plan is as it was.'],
+    ['cancel', 'Purchase cancelled. Your plan hasn’t changed.'],
+    ['failure', 'The purchase didn’t go through. Your plan hasn’t changed.'],
   ])('%s leaves the plan as it was, and says so', async (outcome, words) => {
     const phone = await openPlans(createWorld(), ({ billing }) =>
       billing.outcome.set(outcome),
@@ -161,7 +161,7 @@ describe('Restore', () => {
 
       await press('Restore purchases');
       expectToSee('This month on Host');
-      expect(screen.queryByText(/You have paid|as it was/)).toBeNull();
+      expect(screen.queryByText(/You have paid|hasn’t changed/)).toBeNull();
     },
   );
 
@@ -211,7 +211,7 @@ describe('Restore', () => {
 
     await press('Restore purchases');
     expectToSee(
-      'This purchase belongs to another account. Your plan is as it was.',
+      'This purchase belongs to another account. Your plan hasn’t changed.',
     );
   });
 });

@@ -83,7 +83,8 @@ test('a camera refused for good leads to the settings, and works on return', asy
   const { phone } = await startVisit({
     before: ({ scanner }) => scanner.permission.set('blocked'),
   });
-  await press('Open settings');
+  expect(screen.queryByText('Scan instead')).toBeNull();
+  await press('Open Settings');
   expect(phone.links.settingsOpened.get()).toBe(1);
 
   phone.scanner.permission.set('granted');
@@ -95,5 +96,5 @@ test('a phone with no camera types, and isn’t sent to the settings', async () 
   await startVisit({ before: ({ scanner }) => scanner.hasCamera.set(false) });
   expect(screen.getByText(/The camera isn’t available/)).toBeVisible();
   expect(screen.getByLabelText('Fob code')).toBeVisible();
-  expect(screen.queryByText('Open settings')).toBeNull();
+  expect(screen.queryByText('Open Settings')).toBeNull();
 });

@@ -43,6 +43,7 @@ test('another phone’s code is listed without its characters, and can be replac
   expect(text('Pickup · Cleaner')).toBeOnTheScreen();
   expect(shownCodes()).toEqual([]);
   expect(button(/^Share again/)).toBeNull();
+  expect(text(/^Still valid/)).toBeOnTheScreen();
 
   await press('Replace code');
   expect(phone.line.callsTo('replaceCode')).toEqual([]);
@@ -64,6 +65,7 @@ test('failed attempts are counted, and one tap rescues a guest who is locked out
   await showWithWrongFob(world, key, old.code, 3);
   await happen();
   expect(text('Revoked after 5 failed attempts')).toBeOnTheScreen();
+  expect(heading('Active codes')).toBeNull();
 
   await press('Replace code');
   const [code, returnCode] = shownCodes();
@@ -112,6 +114,7 @@ test('offline, a saved code that has run out is marked', async () => {
   jest.setSystemTime(new Date(inHours(25)));
   await comeToFront();
   expect(text('This code has expired')).toBeOnTheScreen();
+  expect(text(/^Still valid/)).toBeNull();
 });
 
 test('of 100 codes the soonest few show, then the rest on request', async () => {

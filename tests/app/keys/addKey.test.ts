@@ -1,4 +1,5 @@
 import {
+  comeToFront,
   createWorld,
   fill,
   happen,
@@ -52,6 +53,21 @@ test('typed entry takes over when the camera is denied', async () => {
   await fill('Label', 'Beach flat');
   await press('Add key');
   expect(text(FOB)).toBeOnTheScreen();
+});
+
+test('a camera that is off is offered again only on return from the settings', async () => {
+  const world = createWorld();
+  const phone = await openApp(world, {
+    as: world.owner,
+    before: ({ scanner }) => scanner.permission.set('blocked'),
+  });
+  await press('Add key');
+  expect(text('Scan with the camera')).toBeNull();
+
+  phone.scanner.permission.set('granted');
+  await comeToFront();
+  await press('Scan with the camera');
+  expect(phone.scanner.running.get()).toBe(true);
 });
 
 test('mistakes are named beside their fields, and nothing is sent', async () => {

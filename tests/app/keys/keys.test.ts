@@ -79,6 +79,9 @@ test('a long list is searched as people type', async () => {
   expect(heading('No key matches')).toBeOnTheScreen();
   await press('Clear');
   expect(listedFobs()).toHaveLength(6);
+  await fill('Search keys', 'castle');
+  await press('Show all keys');
+  expect(listedFobs()).toHaveLength(6);
 });
 
 test('pulling down fetches a key that another phone added', async () => {

@@ -48,7 +48,7 @@ test('it counts the transactions, and warns before the last ones go', async () =
   const world = createWorld();
   world.server.setPlan(world.owner.user.id, { transactionsUsed: 2 });
   await openForm(world);
-  expect(text('Uses 1 of your 2 transactions left')).toBeOnTheScreen();
+  expect(text('Uses 1 of the 2 transactions you have left')).toBeOnTheScreen();
 
   await press('Allow return', 'switch');
   expect(text(/^Uses your last 2 transactions/)).toBeOnTheScreen();
