@@ -1,5 +1,8 @@
 import { TEST_LOGINS } from '../../../dev/logins';
-import { issue } from '../../server/support/steps';
+import { ok } from '../../server/support/client';
+import { addFob, addOwner } from '../../server/support/rows';
+import { handOver, homedKey, issue } from '../../server/support/steps';
+import { expect } from '../support/fixtures';
 import { keyAtPartner, keyWithOwner } from '../support/given';
 import { check, enterCode } from '../support/moves';
 import { test } from '../support/scenes';
@@ -53,6 +56,35 @@ test('Held here, at a new shop', async ({ server, openPhone, scene }) => {
     },
   });
   await scene(counter, 'held-empty', 'No keys held');
+});
+
+test('Held here, with 40 fobs', async ({ server, openPhone, scene }) => {
+  const { staff } = await keyWithOwner(server, { shop: { capacity: 60 } });
+  for (const owner of [await addOwner(server), await addOwner(server)]) {
+    for (let count = 0; count < 20; count++) {
+      const key = await homedKey(owner, staff, await addFob());
+      await handOver(owner, staff, key, 'deposit');
+    }
+  }
+  const { fobs } = await ok(staff.listHeldFobs());
+  const [first, last] = [fobs[0].fobCode, fobs[39].fobCode];
+
+  const counter = await openPhone(staff);
+  await counter.openTab('Held here');
+  await scene(counter, 'held-many', '40 of 60 held', first);
+
+  // The list draws its rows as it is scrolled.
+  await counter.text(first).hover();
+  await expect(async () => {
+    await counter.page.mouse.wheel(0, 4000);
+    await expect(counter.text(last)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await scene(counter, 'held-many-end', last);
+
+  await counter.field('Search by fob code').fill(last.slice(-6));
+  await expect(counter.text(first)).toBeHidden();
+  await expect(counter.text(last)).toBeInViewport();
+  await scene(counter, 'held-found', last);
 });
 
 test('Held here and Account, at a busy shop', async ({ openPhone, scene }) => {
