@@ -1,7 +1,7 @@
 import { attemptFrom } from '../../server/src/counter/attempt';
 import { confirmTogether } from '../../server/src/counter/confirmTogether';
 import { withOwnerLock } from '../../server/src/db/locks';
-import { User } from '../../server/src/db/models';
+import { Partner, User } from '../../server/src/db/models';
 import { ok } from './support/client';
 import { addFob, addPartner, addStaff } from './support/rows';
 import { useServer } from './support/server';
@@ -17,7 +17,7 @@ async function withCode(stage, type = 'deposit', terms = {}) {
 
 /** Starts them all in one tick, so that they do share a transaction. */
 function pressAtOnce(visits) {
-  const confirm = confirmTogether(server.context.db);
+  const confirm = confirmTogether(server.context);
   return visits.map(({ staff, key, code, press }) =>
     confirm(
       attemptFrom(server.context.hasher, 'confirm', {
@@ -140,4 +140,15 @@ test('an owner whose lock is taken holds up nobody else', async () => {
     expect(await outcomes[1]).toBe('deposit');
   });
   expect(await outcomes[0]).toBe('deposit');
+});
+
+test('a Confirm that breaks a constraint fails alone', async () => {
+  const broken = await withCode(keyAtShop(server), 'pickup');
+  const sound = await withCode(keyWithOwner(server));
+  await Partner.update({ held: 0 }, { where: { id: broken.staff.partner.id } });
+
+  expect(await outcomesOf([broken, sound])).toEqual([
+    expect.stringContaining('partners_held_check'),
+    'deposit',
+  ]);
 });

@@ -1,8 +1,7 @@
 import DataLoader from 'dataloader';
-import { fn, QueryTypes, type Sequelize } from 'sequelize';
+import { QueryTypes, type Sequelize } from 'sequelize';
 import type { Role } from '../../../core/api/accounts';
 import { SESSION_IDLE_DAYS } from '../../../core/signIn';
-import { Session } from '../db/models';
 import { prepared } from '../db/prepared';
 import { hashToken } from './tokens';
 
@@ -29,6 +28,14 @@ const FIND_CALLERS = /* sql */ `
   WHERE token_hash = ANY ($1)
     AND last_used_at > now() - interval '${SESSION_IDLE_DAYS} days'`;
 
+// Use is noted at most once an hour. A locked session is being ended, and the
+// other callers must not wait for that.
+const TOUCH = /* sql */ `
+  UPDATE sessions SET last_used_at = now()
+  WHERE id = ANY (ARRAY(
+    SELECT id FROM sessions WHERE id = ANY ($1) FOR NO KEY UPDATE SKIP LOCKED
+  ))`;
+
 /**
  * Requests that arrive together share one query. Nothing is cached, so a
  * session that has ended opens nothing, on any process.
@@ -52,9 +59,9 @@ async function findCallers(
     type: QueryTypes.SELECT,
   });
 
-  // Use is noted at most once an hour, and row by row, which can't deadlock.
-  for (const { sessionId: id } of found.filter((row) => row.needsTouch)) {
-    await Session.update({ lastUsedAt: fn('now') }, { where: { id } });
+  const idle = found.filter((row) => row.needsTouch);
+  if (idle.length > 0) {
+    await db.query(TOUCH, { bind: [idle.map((row) => row.sessionId)] });
   }
 
   const byHash = new Map(found.map((row) => [row.tokenHash, row]));

@@ -2,6 +2,7 @@ import DataLoader from 'dataloader';
 import type { Sequelize, Transaction } from 'sequelize';
 import type { Receipt } from '../../../core/api/counter';
 import { judge } from '../../../core/verdict';
+import type { Context } from '../context';
 import type { Attempt } from './attempt';
 import { attend } from './attend';
 import { lockByCode } from './lockByCode';
@@ -13,18 +14,30 @@ import { pauseLeftMs } from './scene';
  * round trips. It takes only the plain cases: an OK that needs no wait for a
  * lock. Every other Confirm, and one that comes alone, goes through `attend`.
  */
-export function confirmTogether(
-  db: Sequelize,
-): (attempt: Attempt) => Promise<Receipt> {
-  const group = new DataLoader(
-    async (attempts: readonly Attempt[]) =>
-      attempts.length === 1
-        ? [null]
-        : db.transaction((transaction) =>
-            confirmPlainCases(db, attempts, transaction),
-          ),
-    { cache: false, maxBatchSize: 8, batchScheduleFn: setImmediate },
-  );
+export function confirmTogether({
+  db,
+  log,
+}: Context): (attempt: Attempt) => Promise<Receipt> {
+  async function share(
+    attempts: readonly Attempt[],
+  ): Promise<(Receipt | null)[]> {
+    if (attempts.length === 1) return [null];
+    try {
+      return await db.transaction((transaction) =>
+        confirmPlainCases(db, attempts, transaction),
+      );
+    } catch (err) {
+      // One Confirm's fault must not fail the others. Their presses make it safe to go again.
+      log.warn({ err }, 'shared transaction failed');
+      return attempts.map(() => null);
+    }
+  }
+
+  const group = new DataLoader(share, {
+    cache: false,
+    maxBatchSize: 8,
+    batchScheduleFn: setImmediate,
+  });
   return async (attempt) => (await group.load(attempt)) ?? attend(db, attempt);
 }
 

@@ -6,7 +6,8 @@ import type { Scene, Shown } from './scene';
 /*
  * Rows are locked in the order of the OF list, which is the lock order. After
  * a wait only locked rows are read afresh, so the verdict rests on nothing
- * else; and the outer query reads the clock once the locks are held.
+ * else; and the outer query reads the clock once the locks are held. The LIMIT
+ * tells the planner that several hashes are still one code.
  */
 export const lockAndRead = (wait: boolean): string => /* sql */ `
   SELECT attempt.index, locked.*, clock_timestamp() AS now

@@ -15,8 +15,11 @@ import { prepared } from '../db/prepared';
 import type { Attempt } from './attempt';
 import type { Scene, Shown } from './scene';
 
-// One statement, because a round trip costs more than any of its parts. The
-// LIMIT only tells the planner how few rows to expect.
+/*
+ * One statement, because a round trip costs more than any of its parts. The
+ * LIMIT and the return code's key_id are there to keep the planner on indexes.
+ * A press is already known only if its code was unknown then, and issued since.
+ */
 export const record = (count: number): string => /* sql */ `
   WITH move AS (
     SELECT * FROM json_to_recordset($1) AS (

@@ -5,11 +5,11 @@ import { attend } from './attend';
 import { confirmTogether } from './confirmTogether';
 import { showShelf } from './shelf';
 
-export function counterRoutes({
-  db,
-  hasher,
-}: Context): Handlers<'validateCode' | 'confirmCode' | 'listHeldFobs'> {
-  const confirm = confirmTogether(db);
+export function counterRoutes(
+  context: Context,
+): Handlers<'validateCode' | 'confirmCode' | 'listHeldFobs'> {
+  const { db, hasher } = context;
+  const confirm = confirmTogether(context);
   return {
     validateCode: async (call) => {
       const attempt = attemptFrom(hasher, 'validate', call);

@@ -9,7 +9,8 @@ import { Subscription } from './models';
  *   the owner's subscription → key → code → fob → partner → user
  *
  * The first is the one that matters. Whatever changes an owner's keys, codes or
- * usage holds it, so those changes happen one at a time.
+ * usage holds it, so those changes happen one at a time. Only work that skips
+ * locked rows, and so never waits, may depart from the order.
  */
 
 /** Leaves rows free for the foreign-key checks of other transactions. */
