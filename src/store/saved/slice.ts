@@ -1,4 +1,5 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 import { codeSchema } from '../../../core/api/codes';
 import type { Key } from '../../../core/api/keys';
 import { accountsApi } from '../api/accounts';
@@ -19,9 +20,12 @@ const { listKeys, getKey, addKey, updateKey, reclaimKey, archiveKey } =
   keysApi.endpoints;
 const { listMovements } = movementsApi.endpoints;
 
+/** A key that hasn't changed stays the same object, so that no list is drawn again for it. */
 function putKey({ keys }: SavedState, key: Key): void {
   const index = keys.findIndex(({ id }) => id === key.id);
-  keys[index < 0 ? keys.length : index] = key;
+  const kept = keys[index];
+  if (kept) keys[index] = copyWithStructuralSharing(kept, key);
+  else keys.push(key);
 }
 
 function withDetail<Detail extends Dated<unknown>>(
