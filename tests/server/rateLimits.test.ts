@@ -1,11 +1,12 @@
 import { clientFor, ok, outcome } from './support/client';
 import { useDeployment } from './support/deployment';
 import { eventually } from './support/eventually';
-import { spawnServer } from './support/processes';
+import { endProcesses, spawnServer } from './support/processes';
 import { newEmail } from './support/rows';
 import { tally, times } from './support/stage';
 
 const deployment = useDeployment();
+afterEach(endProcesses);
 
 beforeEach(() => deployment.db.query('TRUNCATE rate_limits'));
 

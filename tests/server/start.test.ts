@@ -3,12 +3,18 @@ import { AccessCode } from '../../server/src/db/models';
 import { outcome } from './support/client';
 import { createTestDatabase, dropDatabase } from './support/database';
 import { useDeployment } from './support/deployment';
-import { failToStart, runOperator, spawnServer } from './support/processes';
+import {
+  endProcesses,
+  failToStart,
+  runOperator,
+  spawnServer,
+} from './support/processes';
 import { proxyDatabase } from './support/proxy';
 import { keyAtShop, via } from './support/stage';
 import { issue, shown } from './support/steps';
 
 const deployment = useDeployment();
+afterEach(endProcesses);
 
 const OLD = 'the-old-secret-0123456789-0123456789';
 const NEW = 'the-new-secret-0123456789-0123456789';

@@ -6,6 +6,11 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// React Navigation's stack imports this deprecated module, which warns once.
+const quiet = jest.spyOn(console, 'warn').mockImplementation();
+void jest.requireActual('react-native').InteractionManager;
+quiet.mockRestore();
+
 // A console error or warning fails the test that caused it.
 let complaints: string[] = [];
 

@@ -5,7 +5,11 @@ import { TEST_ENVIRONMENT } from './environment';
 
 const running = new Set();
 
-afterAll(() => Promise.all([...running].map((run) => run.end('SIGKILL'))));
+/** Each holds database connections, of which the suite has only so many. */
+export const endProcesses = () =>
+  Promise.all([...running].map((run) => run.end('SIGKILL')));
+
+afterAll(endProcesses);
 
 /** Runs a program of the production build with these settings and no others. */
 function launch(program, args, environment) {
