@@ -15,9 +15,6 @@ export async function startSession(
   return { token, user: await presentUser(user, transaction) };
 }
 
-export async function endSession(
-  { sessionId }: Caller,
-  transaction?: Transaction,
-): Promise<void> {
-  await Session.destroy({ where: { id: sessionId }, transaction });
+export async function endSession({ sessionId }: Caller): Promise<void> {
+  await Session.destroy({ where: { id: sessionId } });
 }

@@ -14,14 +14,14 @@ interface Moment {
 }
 
 /**
- * Ends the matching codes for good, so that none can be replaced any more, and
- * counts those it revoked. A code that ran out before the expiry job got to it
- * ends as expired, and is spared a notice that no longer applies.
+ * Ends the matching codes for good, so that none can be replaced any more. A
+ * code that ran out before the expiry job got to it ends as expired, and is
+ * spared a notice that no longer applies.
  */
 export async function revokeCodes(
   which: WhereOptions<AccessCode>,
   { now, transaction }: Moment,
-): Promise<number> {
+): Promise<void> {
   const open = {
     [Op.or]: [{ status: ['active', 'dormant'] }, { lockedOut: true }],
   };
@@ -38,15 +38,14 @@ export async function revokeCodes(
       transaction,
     },
   );
-  const [revoked] = await AccessCode.update(
+  await AccessCode.update(
     { status: 'revoked', lockedOut: false },
     { where: { [Op.and]: [which, open] }, transaction },
   );
-  return revoked;
 }
 
 /** A dormant return code ends with its pickup code. */
-export function revokeWithReturn(id: string, moment: Moment): Promise<number> {
+export function revokeWithReturn(id: string, moment: Moment): Promise<void> {
   return revokeCodes(
     { [Op.or]: [{ id }, { parentCodeId: id, status: 'dormant' }] },
     moment,
@@ -60,7 +59,7 @@ export function revokeWithReturn(id: string, moment: Moment): Promise<number> {
 export function revokeLeftoverReturn(
   keyId: string,
   moment: Moment,
-): Promise<number> {
+): Promise<void> {
   return revokeCodes({ keyId, type: 'return', listed: true }, moment);
 }
 
